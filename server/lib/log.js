@@ -1,0 +1,9 @@
+import pino from 'pino';
+
+// Database and SMTP errors quote the values involved in their other fields, so those stay out of the log.
+const err = (error) => ({ type: error.name, code: error.code, stack: error.stack });
+
+export const createLog = (
+  level,
+  destination = pino.destination({ sync: false, minLength: 4096, periodicFlush: 500 }),
+) => pino({ level, base: null, serializers: { err } }, destination);

@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createApp } from './app.js';
+import { openDatabase } from './db.js';
+import { repeatDueWork } from './dueWork.js';
+import { followVenues } from './features/nearby/followVenues.js';
+import { createLog } from './lib/log.js';
+import { migrate } from './migrate.js';
+
+const SHUTDOWN_GRACE_MS = 10_000;
+
+/**
+ * Migrates, listens, and gives `{ parts, port, stop }`.
+ * `handedIn` is `{ settings, clock, mailer, smsSender?, pushSender?, payments?, log?, extraRoutes? }`.
+ */
+export async function startServer(handedIn) {
+  const { settings, log = createLog(settings.LOG_LEVEL) } = handedIn;
+  await migrate(settings.DATABASE_URL);
+  const db = openDatabase(settings.DATABASE_URL, { log });
+  // The map has a connection to itself, so it answers however busy the others are.
+  const mapDb = openDatabase(settings.DATABASE_URL, { log, connections: 1 });
+  const parts = { ...handedIn, db, log, currentVenues: followVenues(mapDb) };
+  await parts.currentVenues();
+
+  const server = createServer(createApp(parts));
+  // Longer than a proxy's usual 60 s, so it never reuses a connection that is being closed.
+  server.keepAliveTimeout = 65_000;
+  await once(server.listen(settings.PORT), 'listening');
+  const stopDueWork = repeatDueWork(parts);
+
+  async function stop() {
+    const closed = once(server.close(), 'close');
+    const sweep = setInterval(() => server.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    await Promise.all([closed, stopDueWork()]);
+    clearInterval(sweep);
+    clearTimeout(deadline);
+    await Promise.all([db.close(), mapDb.close()]);
+  }
+
+  return { parts, port: server.address().port, stop };
+}
