@@ -1,8 +1,10 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
+import { UTCDate } from '@date-fns/utc';
 
-/** A date-fns context: `format(date, 'HH:mm', { in: china })`. */
-export const china = tz('Asia/Shanghai');
+// China has one zone and no summer time, so a fixed offset is exact and needs nothing from a phone's Intl.
+export const CHINA_OFFSET_MINUTES = 480;
+
+/** For date-fns to format: a date whose fields read as China's clocks do at that instant. */
+export const onChinaClocks = (date) => new UTCDate(+new Date(date) + CHINA_OFFSET_MINUTES * 60_000);
 
 /** The calendar day in China Standard Time, as `yyyy-MM-dd`. */
-export const chinaDay = (date) => format(date, 'yyyy-MM-dd', { in: china });
+export const chinaDay = (date) => onChinaClocks(date).toISOString().slice(0, 10);

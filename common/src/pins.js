@@ -1,7 +1,7 @@
 // The wire form of a map's pins: a row of values each, with the types, cities and hours that repeat kept in tables.
 
-// About a metre.
-const rounded = (degrees) => Math.round(degrees * 1e5) / 1e5;
+// A tenth of a metre, as Navigate hands it on.
+const rounded = (degrees) => Math.round(degrees * 1e6) / 1e6;
 
 function placeIn(table, value) {
   if (!table.has(value)) table.set(value, table.size);

@@ -1,10 +1,9 @@
 // A venue's hours are null when unknown, or `{ week, dates? }`. `week` holds seven lists of periods, Monday first, and
 // each of `dates` is `{ from, to, periods }`. A period is `[start, end)` in minutes after its day's midnight.
+import { CHINA_OFFSET_MINUTES } from '../chinaTime.js';
 
 export const DAY_MINUTES = 1440;
 
-// China has one zone and no summer time, so plain arithmetic is exact, and quick enough for the search's inner loop.
-const CHINA_OFFSET_MINUTES = 480;
 const LOOK_AHEAD_DAYS = 400;
 
 /** Minutes since 1970-01-01 00:00 on China's clocks. */

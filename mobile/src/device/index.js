@@ -1,0 +1,9 @@
+import { backButton } from './backButton';
+import { connectivity } from './connectivity';
+import { links } from './links';
+import { location } from './location';
+import { photos } from './photos';
+import { secureStore } from './secureStore';
+
+/** Everything that only a phone can do. The app reaches it through `useDevice()` and imports none of it. */
+export const device = { backButton, connectivity, links, location, photos, secureStore };

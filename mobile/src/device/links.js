@@ -1,0 +1,8 @@
+import { Linking, Platform } from 'react-native';
+
+export const links = {
+  platform: Platform.OS,
+  canOpen: (url) => Linking.canOpenURL(url).catch(() => false),
+  open: (url) => Linking.openURL(url),
+  openSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { askFirst, ChoiceField, closeSheet, Menu, MenuRow, openSheet, Page, Screen } from '../../components/ui';
+import { useDevice } from '../../hooks/useDevice';
+import { usePreferences } from '../../state/preferences';
+import { useUserId } from '../../state/session';
+import { availableMapsApps } from '../venues/handoff';
+import { signOut } from './queries';
+
+function MapsAppRow() {
+  const { t } = useTranslation();
+  const { links } = useDevice();
+  const mapsApp = usePreferences((preferences) => preferences.mapsApp);
+
+  function choose(app) {
+    usePreferences.setState({ mapsApp: app });
+    closeSheet();
+  }
+  async function ask() {
+    const apps = ['ask', ...(await availableMapsApps(links))];
+    openSheet(
+      t('account.mapsApp'),
+      <Menu role="radiogroup">
+        {apps.map((app) => (
+          <MenuRow key={app} title={t(`venue.mapsApps.${app}`)} checked={app === mapsApp} onPress={() => choose(app)} />
+        ))}
+      </Menu>,
+    );
+  }
+  return (
+    <MenuRow
+      icon="navigate-outline"
+      title={t('account.mapsApp')}
+      detail={t(`venue.mapsApps.${mapsApp}`)}
+      onPress={ask}
+    />
+  );
+}
+
+function AccountMenu() {
+  const { t } = useTranslation();
+  const askSignOut = () =>
+    askFirst(
+      { title: t('account.signOutTitle'), body: t('account.signOutBody'), action: t('account.signOut') },
+      signOut,
+    );
+  return (
+    <Menu>
+      <MenuRow icon="log-out-outline" title={t('account.signOut')} onPress={askSignOut} />
+    </Menu>
+  );
+}
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const preferences = usePreferences();
+  const choice = (name) => ({
+    label: t(`account.${name}.title`),
+    titleOf: (option) => t(`account.${name}.${option}`),
+    value: preferences[name],
+    onChange: (value) => usePreferences.setState({ [name]: value }),
+  });
+  return (
+    <Screen title={t('account.settings')}>
+      <Page>
+        <ChoiceField options={['system', 'zh', 'en']} {...choice('language')} />
+        <ChoiceField options={['system', 'light', 'dark']} {...choice('appearance')} />
+        <Menu>
+          <MapsAppRow />
+        </Menu>
+        {useUserId() && <AccountMenu />}
+      </Page>
+    </Screen>
+  );
+}
