@@ -11,7 +11,7 @@ const SHUTDOWN_GRACE_MS = 10_000;
 
 /**
  * Migrates, listens, and gives `{ parts, port, stop }`.
- * `handedIn` is `{ settings, clock, mailer, smsSender?, pushSender?, payments?, log?, extraRoutes? }`.
+ * `handedIn` is `{ settings, clock, mailer, smsSender?, pushSender?, payments?, log?, extraRoutes?, prepare? }`.
  */
 export async function startServer(handedIn) {
   const { settings, log = createLog(settings.LOG_LEVEL) } = handedIn;
@@ -20,6 +20,7 @@ export async function startServer(handedIn) {
   // The map has a connection to itself, so it answers however busy the others are.
   const mapDb = openDatabase(settings.DATABASE_URL, { log, connections: 1 });
   const parts = { ...handedIn, db, log, currentVenues: followVenues(mapDb) };
+  await handedIn.prepare?.(parts);
   await parts.currentVenues();
 
   const server = createServer(createApp(parts));

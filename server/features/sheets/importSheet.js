@@ -47,7 +47,7 @@ export async function importSheet(db, file, kind, { dryRun = false, skipInvalid 
         });
       }
     }
-    const sample = (records) => records.slice(0, 50).map(({ line, name }) => ({ line, name }));
+    const sample = (records) => records.slice(0, 10).map(({ line, name }) => ({ line, name }));
     return {
       accepted,
       written: accepted && !dryRun,

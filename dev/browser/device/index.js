@@ -1,0 +1,33 @@
+import { useSwitches } from '../switches';
+import { links } from './links';
+import { location } from './location';
+import { photos } from './photos';
+
+const secureStore = {
+  get: async (key) => localStorage.getItem(key),
+  set: async (key, value) => localStorage.setItem(key, value),
+  remove: async (key) => localStorage.removeItem(key),
+};
+
+const connectivity = {
+  watch(reachabilityUrl, listener) {
+    const tell = () => listener(navigator.onLine && useSwitches.getState().network === 'online');
+    const watching = new AbortController();
+    for (const event of ['online', 'offline']) window.addEventListener(event, tell, { signal: watching.signal });
+    watching.signal.onabort = useSwitches.subscribe(tell);
+    tell();
+    return () => watching.abort();
+  },
+};
+
+/** Escape plays Android's back button. */
+const backButton = {
+  take(onPress) {
+    const listener = ({ key }) => key === 'Escape' && onPress();
+    window.addEventListener('keydown', listener);
+    return () => window.removeEventListener('keydown', listener);
+  },
+};
+
+/** The browser's stand-ins for mobile/src/device. */
+export const device = { backButton, connectivity, links, location, photos, secureStore };

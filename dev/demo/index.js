@@ -1,0 +1,16 @@
+import { addDemoPeople } from './people.js';
+import { createRandom } from './random.js';
+import { addDemoVenues } from './venues.js';
+
+const DAY_MS = 86_400_000;
+
+/** Fills an empty database with fictional places, beers and people, through the server's own features. */
+export async function addDemoData(live) {
+  const random = createRandom(2310);
+  // Each thing happened at some time in the last three weeks, and nobody is notified of it.
+  const clock = { now: () => new Date(live.clock.now() - random.between(0.05, 21) * DAY_MS) };
+  const parts = { ...live, clock, pushSender: undefined };
+
+  const world = { random, ...(await addDemoPeople(parts)) };
+  world.venues = await addDemoVenues(parts, world);
+}
