@@ -78,3 +78,5 @@ export const photoUrl = z
   );
 
 export const photoUrls = (max) => z.array(photoUrl).max(max).default([]);
+
+export const optionalPhoto = photoUrl.nullable().default(null);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { KNOWN_ELSEWHERE } from '../barcodes.js';
 
 /** A clock that keeps running from wherever it is put. */
 function createClock() {
@@ -43,5 +44,6 @@ export function createStandIns(onSent = () => {}) {
     smsSender: { send: async (to, text) => record('sms', to, text) },
     pushSender: { send: async (userId, title, body) => record('push', userId, `${title}: ${body}`) },
     payments: createPayments(record),
+    barcodeLookup: { find: async (code) => KNOWN_ELSEWHERE[code] },
   };
 }

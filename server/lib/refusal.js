@@ -29,3 +29,8 @@ export function valid(schema, input) {
 
 /** An operator's file that cannot be used at all. The console and the commands speak English. */
 export const badFile = (cause) => new Refusal(422, 'bad_file', cause, cause);
+
+/** For a query's `catch`: turns the breach of one constraint into a refusal. */
+export const onBreach = (constraint, refusal) => (error) => {
+  throw error.constraint === constraint ? refusal : error;
+};

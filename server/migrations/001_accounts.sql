@@ -1,5 +1,3 @@
-create extension if not exists pg_trgm;
-
 create table users (
   id uuid primary key default gen_random_uuid(),
   nickname text not null check (char_length(nickname) between 2 and 20),
@@ -11,7 +9,7 @@ create table users (
   profile_complete boolean not null default false,
   notifications boolean not null default true,
   language text not null default 'en' check (language in ('en', 'zh')),
-  points integer not null default 0 constraint points_never_negative check (points >= 0),
+  points bigint not null default 0 constraint points_never_negative check (points >= 0),
   streak integer not null default 0,
   last_checkin_date date,
   deleted boolean not null default false,

@@ -1,4 +1,5 @@
 import { venueReview } from '@hopward/common/schemas/venue';
+import { reportTap, tapsAt } from '../features/beers/taps.js';
 import { ownVenueReview, reviewsOfVenue, saveVenueReview, venueReviewsBy } from '../features/venues/reviews.js';
 import { readVenue } from '../features/venues/venues.js';
 import { pageQuery } from '../lib/paging.js';
@@ -12,7 +13,14 @@ export function venueRoutes(parts) {
 
   router.get('/venues/:venueId', async (req, res) => {
     const venue = await readVenue(db, req.params.venueId);
-    res.json({ ...venue, myReview: req.user ? await ownVenueReview(db, venue.id, req.user.id) : null });
+    const myReview = req.user ? await ownVenueReview(db, venue.id, req.user.id) : null;
+    res.json({ ...venue, taps: await tapsAt(db, venue.id), myReview });
+  });
+
+  router.put('/venues/:venueId/taps/:beerId', signedIn, async (req, res) => {
+    const venue = await readVenue(db, req.params.venueId);
+    await reportTap(parts, venue.id, req.params.beerId, req.user.id);
+    res.status(204).end();
   });
 
   router.get('/venues/:venueId/reviews', async (req, res) => {

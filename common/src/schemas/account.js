@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { narrow, photoUrl, text } from '../fields.js';
+import { integer, narrow, photoUrl, text } from '../fields.js';
 import { toE164 } from '../phone.js';
 import { reject, says } from '../validation.js';
 
@@ -22,3 +22,7 @@ export const codeAnswer = { email: z.object({ email, code }), phone: z.object({ 
 export const profile = z.object({ nickname: text({ min: 2, max: 20 }), avatarUrl: photoUrl.nullable() });
 
 export const accountChange = profile.extend({ notifications: z.boolean(), language: z.enum(['en', 'zh']) }).partial();
+
+export const pointsAdjustment = z.object({
+  delta: integer({ min: -1e6, max: 1e6 }).refine((delta) => delta !== 0, says('Must not be 0', '不能为 0')),
+});

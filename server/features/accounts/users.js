@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { chinaDay } from '@hopward/common/chinaTime';
+import { found } from '../../lib/refusal.js';
 import { checkPhotos } from '../media/photos.js';
 import { phoneHash } from './hashes.js';
 
@@ -9,6 +10,10 @@ const newNickname = (language) => `${language === 'zh' ? '酒友' : 'Hophead '}$
 export const authorOf = (userIdColumn) =>
   `(select json_build_object('id', id, 'nickname', nickname, 'avatarUrl', avatar_url, 'deleted', deleted)
     from users writer where writer.id = ${userIdColumn})`;
+
+/** Makes one user's writes take turns. A transaction takes this lock before any other, so two cannot deadlock. */
+export const lockUser = async (tx, userId) =>
+  found(await tx.one('select is_member from users where id = $1 and not deleted for no key update', [userId]));
 
 export async function findOrCreateUser({ db, clock, settings }, { email, phone }, language = 'en') {
   const column = email ? 'email' : 'phone_hash';

@@ -3,11 +3,12 @@ import { packPins } from '@hopward/common/pins';
 import { VENUE_TYPES } from '@hopward/common/schemas/venue';
 import { z } from 'zod';
 import { readCursor } from '../../lib/paging.js';
+import { idsOfVenuesServing } from '../beers/taps.js';
 import { Nearest } from './nearest.js';
 import { pageBytes } from './replies.js';
 
-async function scan({ currentVenues, clock }, { lat, lng, radius, type, open }, keeper) {
-  const ids = undefined;
+async function scan({ db, currentVenues, clock }, { lat, lng, radius, type, open, beer }, keeper) {
+  const ids = beer ? await idsOfVenuesServing(db, beer) : undefined;
   const openAtMinute = open ? chinaMinute(open === 'now' ? clock.now() : open) : undefined;
   const index = await currentVenues();
   return index.scan({ lat, lng, radiusM: radius * 1000, types: type ?? VENUE_TYPES, openAtMinute, ids }, keeper);

@@ -7,7 +7,7 @@ const BATCH = 2000;
 /**
  * Imports a file of one kind of record, all or nothing, and gives the report.
  *
- * `kind` is `{ columns, required, schema, plan, add, update }`. `plan(tx, rows, { fields, refuse })` sorts the rows that
+ * `kind` is `{ columns, required, schema, plan, add, update, tables }`. `plan(tx, rows, { fields, refuse })` sorts the rows that
  * passed the schema into `{ additions, updates, notes }`, and the other two write a batch of each.
  */
 export async function importSheet(db, file, kind, { dryRun = false, skipInvalid = false, onProgress = () => {} }) {
@@ -46,6 +46,8 @@ export async function importSheet(db, file, kind, { dryRun = false, skipInvalid 
           onProgress(step, done, records.length);
         });
       }
+      // Otherwise queries are planned for the old size of the tables until autovacuum comes round.
+      await tx.run(`analyze ${kind.tables}`);
     }
     const sample = (records) => records.slice(0, 10).map(({ line, name }) => ({ line, name }));
     return {

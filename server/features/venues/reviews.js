@@ -41,7 +41,7 @@ export const venueReviewsBy = (db, userId, page) =>
   paginate(
     db,
     {
-      sql: `select ${REVIEW}, v.name as subject, not v.retired as listed
+      sql: `select ${REVIEW}, v.name as subject
             from venue_reviews r join venues v on v.id = r.venue_id where user_id = $1`,
       values: [userId],
     },

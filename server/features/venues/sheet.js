@@ -43,6 +43,7 @@ export const venueSheet = (datum) => ({
   plan: planVenues,
   add: addVenues,
   update: updateVenues,
+  tables: 'venues',
 });
 
 /** The listed venues as an .xlsx, in WGS-84. Its cells are typed, so no name is ever taken for a formula. */

@@ -5,7 +5,7 @@ import { exportVenues, venueSheet } from '../../features/venues/sheet.js';
 import { readVenueAsOperator, saveVenue, searchVenues, setRetired } from '../../features/venues/venues.js';
 import { searchQuery } from '../../lib/paging.js';
 import { valid } from '../../lib/refusal.js';
-import { createRouter } from '../../lib/router.js';
+import { createRouter, editable } from '../../lib/router.js';
 import { sheetUpload } from './sheetUpload.js';
 
 const statedDatum = z.object({ datum: z.enum(DATUMS) });
@@ -13,12 +13,6 @@ const retirement = z.object({ retired: z.boolean() });
 
 export function venueRoutes({ db }) {
   const router = createRouter();
-
-  router.get('/venues', async (req, res) => res.json(await searchVenues(db, valid(searchQuery, req.query))));
-
-  router.post('/venues', async (req, res) =>
-    res.status(201).json(await saveVenue(db, null, valid(venueForm, req.body))),
-  );
 
   router.post(
     '/venues/import',
@@ -30,10 +24,12 @@ export function venueRoutes({ db }) {
     res.attachment('hopward-venues-wgs84.xlsx').send(workbook);
   });
 
-  router.get('/venues/:venueId', async (req, res) => res.json(await readVenueAsOperator(db, req.params.venueId)));
-
-  router.put('/venues/:venueId', async (req, res) => {
-    res.json(await saveVenue(db, req.params.venueId, valid(venueForm, req.body)));
+  editable(router, '/venues', db, {
+    schema: venueForm,
+    parameter: 'venueId',
+    list: searchVenues,
+    read: readVenueAsOperator,
+    save: saveVenue,
   });
 
   router.patch('/venues/:venueId', async (req, res) => {

@@ -20,3 +20,14 @@ export const venueScores = (score) => ({
   range: score,
   perks: score,
 });
+
+export const addBeer = (operator, facts) =>
+  operator.ok.post('/admin/beers', { name: 'Night Ferry', brewery: 'Slow Boat', ...facts });
+
+export const beerScores = (score) => ({
+  colour: score,
+  aroma: score,
+  flavour: score,
+  mouthfeel: score,
+  overall: score,
+});
