@@ -3,9 +3,7 @@ import { runScript } from '@hopward/server/test/support/commands.js';
 import { picture } from '@hopward/server/test/support/records.js';
 import { STANDING } from './support/phone.js';
 import { rowsOf } from './support/street.js';
-import { expect, expectAccessible, test } from './support/test.js';
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { expect, expectAccessible, press, test } from './support/test.js';
 
 test('only an operator, made by the command, gets into the console', async ({ api, newPage }) => {
   const page = await newPage();

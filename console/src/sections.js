@@ -1,7 +1,16 @@
+import { ArticleForm, Articles } from './pages/Articles';
+import { BeerForm, BeerImport, Beers, Suggestions } from './pages/Beers';
+import { Breweries, BreweryForm } from './pages/Breweries';
+import { People, Person } from './pages/People';
 import { VenueForm } from './pages/venues/VenueForm';
 import { VenueImport, Venues } from './pages/venues/Venues';
 
 /** The sidebar, in order. Each section's pages are keyed by the rest of their path. */
 export const SECTIONS = [
   { path: 'venues', title: 'Venues', pages: { '': Venues, import: VenueImport, ':id': VenueForm } },
+  { path: 'beers', title: 'Beers', pages: { '': Beers, import: BeerImport, ':id': BeerForm } },
+  { path: 'suggestions', title: 'Suggestions', pages: { '': Suggestions, ':id': BeerForm } },
+  { path: 'breweries', title: 'Breweries', pages: { '': Breweries, ':id': BreweryForm } },
+  { path: 'articles', title: 'Articles', pages: { '': Articles, ':id': ArticleForm } },
+  { path: 'people', title: 'People', pages: { '': People, ':id': Person } },
 ];

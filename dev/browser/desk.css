@@ -64,3 +64,12 @@
   overflow-wrap: anywhere;
   pointer-events: none;
 }
+.scanner {
+  display: grid;
+  flex: 1;
+  place-content: center;
+  gap: 8px;
+}
+.scanner button {
+  padding: 8px 14px;
+}

@@ -10,6 +10,7 @@ export const SWITCHES = {
     off: 'Switched off',
     hang: 'Never gets a fix',
   },
+  camera: { allowed: 'Allowed', denied: 'Permission denied' },
   network: { online: 'Online', offline: 'Offline' },
   phone: { android: 'Android, with maps apps', ios: 'iPhone, with maps apps', bare: 'Android, with none' },
 };

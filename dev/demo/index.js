@@ -1,3 +1,5 @@
+import { addDemoArticles } from './articles.js';
+import { addDemoBeers } from './beers.js';
 import { addDemoPeople } from './people.js';
 import { createRandom } from './random.js';
 import { addDemoVenues } from './venues.js';
@@ -11,6 +13,8 @@ export async function addDemoData(live) {
   const clock = { now: () => new Date(live.clock.now() - random.between(0.05, 21) * DAY_MS) };
   const parts = { ...live, clock, pushSender: undefined };
 
-  const world = { random, ...(await addDemoPeople(parts)) };
+  const world = { random, now: live.clock.now(), ...(await addDemoPeople(parts)) };
   world.venues = await addDemoVenues(parts, world);
+  world.beers = await addDemoBeers(parts, world);
+  await addDemoArticles(parts, world);
 }

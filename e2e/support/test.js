@@ -73,3 +73,11 @@ export async function setClocks(api, app, time) {
   await api.moveClock(time);
   await app.page.clock.setSystemTime(time);
 }
+
+/** Clicks a button in the console. */
+export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+/** Fills the console's fields, by their labels. */
+export async function fillIn(page, values) {
+  for (const [label, value] of Object.entries(values)) await page.getByLabel(label, { exact: true }).fill(value);
+}

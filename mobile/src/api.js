@@ -54,3 +54,6 @@ export const single = (queryKey, path, params) => ({
 });
 
 export const itemsOf = (data) => data?.pages.flatMap((page) => page.items) ?? [];
+
+/** Sets one of the server's switches, such as a like. */
+export const turn = (path, on) => (on ? api.put(path) : api.delete(path));

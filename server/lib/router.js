@@ -32,3 +32,9 @@ export function editable(router, path, context, { schema, query = searchQuery, p
   router.get(one, async (req, res) => res.json(await read(context, req.params[parameter])));
   router.put(one, async (req, res) => res.json(await save(context, req.params[parameter], valid(schema, req.body))));
 }
+
+/** A handler that does `work(req)` and answers 204. */
+export const withNoReply = (work) => async (req, res) => {
+  await work(req);
+  res.status(204).end();
+};

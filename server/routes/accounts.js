@@ -4,7 +4,7 @@ import { endSession, startSession } from '../features/accounts/sessions.js';
 import { changeAccount, findOrCreateUser, readAccount } from '../features/accounts/users.js';
 import { languageOf } from '../lib/language.js';
 import { valid } from '../lib/refusal.js';
-import { createRouter } from '../lib/router.js';
+import { createRouter, withNoReply } from '../lib/router.js';
 import { limitPerAddress } from '../middleware/limits.js';
 import { signedIn } from '../middleware/session.js';
 
@@ -25,10 +25,11 @@ export function accountRoutes(parts) {
     res.json({ token: await startSession(parts, userId), user: await readAccount(parts, userId) });
   });
 
-  router.post('/auth/sign-out', signedIn, async (req, res) => {
-    await endSession(parts, req.token);
-    res.status(204).end();
-  });
+  router.post(
+    '/auth/sign-out',
+    signedIn,
+    withNoReply((req) => endSession(parts, req.token)),
+  );
 
   router.get('/me', signedIn, async (req, res) => res.json(await readAccount(parts, req.user.id)));
 

@@ -9,13 +9,10 @@ import {
   reorderList,
 } from '../features/lists/lists.js';
 import { valid } from '../lib/refusal.js';
-import { createRouter } from '../lib/router.js';
+import { createRouter, withNoReply } from '../lib/router.js';
 import { signedIn } from '../middleware/session.js';
 
-const edit = (apply) => async (req, res) => {
-  await apply({ ...req.params, userId: req.user.id, body: req.body });
-  res.status(204).end();
-};
+const edit = (apply) => withNoReply((req) => apply({ ...req.params, userId: req.user.id, body: req.body }));
 
 export function listRoutes(parts) {
   const { db } = parts;

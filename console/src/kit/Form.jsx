@@ -3,6 +3,7 @@ import { FormikProvider, useFormik, useFormikContext } from 'formik';
 import { useEffect } from 'react';
 import { Link, useBeforeUnload, useBlocker, useLocation, useNavigate, useParams } from 'react-router';
 import { api, refreshAll, useGet } from '../api';
+import { Action } from './Action';
 import { Failure, Loaded, Page } from './Page';
 import { toast } from './Toast';
 
@@ -55,18 +56,21 @@ function DraftGuard() {
  * The page that adds (`/new`) or edits (`/:id`) a record under `path`. `blank` holds a new record's values, and names
  * the fields taken from an existing one; `extraValues(record)` adds to them. `actions` and `below` get the record too.
  */
-export function RecordForm({ path, noun, schema, blank, extraValues, actions, below, children }) {
+export function RecordForm({ path, noun, schema, blank, extraValues, actions, below, deletable, children }) {
   const { id } = useParams();
   const navigate = useNavigate();
   const cameFromList = useLocation().key !== 'default';
   const isNew = id === 'new';
   const query = useGet(`${path}/${id}`, undefined, { enabled: !isNew, gcTime: 0 });
 
+  const leave = () => (cameFromList ? navigate(-1) : navigate('..', { relative: 'path' }));
+  const remove = () => api.delete(`${path}/${id}`).then(leave);
+
   async function save(values) {
     await (isNew ? api.post(path, values) : api.put(`${path}/${id}`, values));
     toast('Saved');
     refreshAll();
-    await (cameFromList ? navigate(-1) : navigate('..', { relative: 'path' }));
+    await leave();
   }
 
   const form = (record) => (
@@ -90,7 +94,21 @@ export function RecordForm({ path, noun, schema, blank, extraValues, actions, be
   );
 
   return (
-    <Page title={`${isNew ? 'New' : 'Edit'} ${noun}`} actions={query.data && actions?.(query.data)}>
+    <Page
+      title={`${isNew ? 'New' : 'Edit'} ${noun}`}
+      actions={
+        query.data && (
+          <>
+            {actions?.(query.data)}
+            {deletable && (
+              <Action kind="danger" run={remove} ask={`Delete this ${noun}?`} done="Deleted">
+                Delete
+              </Action>
+            )}
+          </>
+        )
+      }
+    >
       {isNew ? form() : <Loaded query={query}>{form}</Loaded>}
       {query.data && below?.(query.data)}
     </Page>

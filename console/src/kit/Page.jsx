@@ -1,4 +1,5 @@
 import mark from '@hopward/common/mark.svg';
+import { Link } from 'react-router';
 
 export const Brand = () => (
   <div className="brand">
@@ -17,6 +18,12 @@ export const Page = ({ title, actions, children }) => (
     </header>
     {children}
   </>
+);
+
+export const NewLink = ({ noun }) => (
+  <Link to="new" className="button primary">
+    New {noun}
+  </Link>
 );
 
 export const Badge = ({ kind = '', children }) => <span className={`badge ${kind}`}>{children}</span>;

@@ -1,4 +1,5 @@
 import { useSwitches } from '../switches';
+import { camera } from './camera';
 import { links } from './links';
 import { location } from './location';
 import { photos } from './photos';
@@ -30,4 +31,4 @@ const backButton = {
 };
 
 /** The browser's stand-ins for mobile/src/device. */
-export const device = { backButton, connectivity, links, location, photos, secureStore };
+export const device = { backButton, camera, connectivity, links, location, photos, secureStore };

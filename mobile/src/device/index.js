@@ -1,4 +1,5 @@
 import { backButton } from './backButton';
+import { camera } from './camera';
 import { connectivity } from './connectivity';
 import { links } from './links';
 import { location } from './location';
@@ -6,4 +7,4 @@ import { photos } from './photos';
 import { secureStore } from './secureStore';
 
 /** Everything that only a phone can do. The app reaches it through `useDevice()` and imports none of it. */
-export const device = { backButton, connectivity, links, location, photos, secureStore };
+export const device = { backButton, camera, connectivity, links, location, photos, secureStore };

@@ -16,10 +16,10 @@ function showRefusal(error, values, formik) {
 }
 
 /** Formik, checked by the schema that the server uses, behind the write gate. `save` gets the parsed values. */
-export function useForm({ schema, initialValues, save, forGuests }) {
+export function useForm({ schema, initialValues, save, ...gate }) {
   const { t, i18n } = useTranslation();
   const [onSubmit] = useWrite((values, formik) => save(check(schema, values).data, formik), {
-    forGuests,
+    ...gate,
     onError: showRefusal,
   });
   const validate = (values) => nested(inLanguage(check(schema, values).problems ?? {}, i18n.language));

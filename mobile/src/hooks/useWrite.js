@@ -21,14 +21,14 @@ export function useGuestGate() {
 export const showFailure = (error) => toast(messageOf(error), 'danger');
 
 /** The gate in front of every write: not for a guest, not offline, not twice at once. Gives `[run, busy]`. */
-export function useWrite(write, { forGuests = false, onError = showFailure } = {}) {
+export function useWrite(write, { forGuests = false, worksOffline = false, onError = showFailure } = {}) {
   const isSignedIn = useGuestGate();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
   async function run(...args) {
     if (running.current || !(forGuests || isSignedIn())) return;
-    if (!onlineManager.isOnline()) return toast(i18n.t('kit.offline'), 'danger');
+    if (!worksOffline && !onlineManager.isOnline()) return toast(i18n.t('kit.offline'), 'danger');
     running.current = true;
     setBusy(true);
     try {

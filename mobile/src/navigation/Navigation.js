@@ -5,6 +5,7 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Overlays } from '../components/ui';
 import { useColours } from '../theme';
+import { Background } from './Background';
 import { CrashGuard } from './CrashGuard';
 import { SCREENS, TABS } from './screens';
 import { TabBar } from './TabBar';
@@ -55,6 +56,7 @@ export function Navigation() {
         ))}
       </Stack.Navigator>
       <Overlays />
+      <Background />
     </NavigationContainer>
   );
 }

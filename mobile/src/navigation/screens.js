@@ -1,7 +1,20 @@
 import { MeScreen } from '../screens/account/MeScreen';
+import { MyReviewsScreen } from '../screens/account/MyReviewsScreen';
+import { PointsScreen } from '../screens/account/PointsScreen';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
+import { BeerReviewScreen } from '../screens/beers/BeerReviewScreen';
+import { BeerScreen } from '../screens/beers/BeerScreen';
+import { ReportTapScreen } from '../screens/beers/ReportTapScreen';
+import { ScanScreen } from '../screens/beers/ScanScreen';
+import { SearchScreen } from '../screens/beers/SearchScreen';
+import { SuggestBeerScreen } from '../screens/beers/SuggestBeerScreen';
+import { ArticleScreen } from '../screens/discover/ArticleScreen';
+import { ArticlesScreen } from '../screens/discover/ArticlesScreen';
+import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
+import { BeerListScreen } from '../screens/lists/BeerListScreen';
+import { ListsScreen } from '../screens/lists/ListsScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { PhotosScreen } from '../screens/PhotosScreen';
 import { DriverScreen } from '../screens/venues/DriverScreen';
@@ -11,6 +24,7 @@ import { VenueScreen } from '../screens/venues/VenueScreen';
 // A screen's path is its link: hopward://venues/12.
 
 export const TABS = {
+  Discover: { screen: DiscoverScreen, path: 'discover', icon: 'compass' },
   Map: { screen: MapScreen, path: 'map', icon: 'map' },
   Me: { screen: MeScreen, path: 'me', icon: 'person-circle' },
 };
@@ -19,6 +33,18 @@ export const SCREENS = {
   Venue: { screen: VenueScreen, path: 'venues/:id' },
   VenueReview: { screen: VenueReviewScreen, path: 'venues/:id/review' },
   Driver: { screen: DriverScreen, path: 'venues/:id/driver' },
+  ReportTap: { screen: ReportTapScreen, path: 'venues/:id/report-tap' },
+  Search: { screen: SearchScreen, path: 'search' },
+  Scan: { screen: ScanScreen, path: 'scan' },
+  SuggestBeer: { screen: SuggestBeerScreen, path: 'suggest/:barcode' },
+  Beer: { screen: BeerScreen, path: 'beers/:id' },
+  BeerReview: { screen: BeerReviewScreen, path: 'beers/:id/review' },
+  Articles: { screen: ArticlesScreen, path: 'reading/:kind' },
+  Article: { screen: ArticleScreen, path: 'articles/:id' },
+  Lists: { screen: ListsScreen, path: 'lists' },
+  BeerList: { screen: BeerListScreen, path: 'lists/:id' },
+  Points: { screen: PointsScreen, path: 'points' },
+  MyReviews: { screen: MyReviewsScreen, path: 'my-reviews' },
   Photos: { screen: PhotosScreen, path: 'photos' },
   SignIn: { screen: SignInScreen, path: 'sign-in' },
   Profile: { screen: ProfileScreen, path: 'profile' },

@@ -48,3 +48,5 @@ export async function saveArticle(db, id, article) {
   await checkBeerId(db, article);
   return readArticle(db, await saveRow(db, 'articles', id, article));
 }
+
+export const deleteArticle = async (db, id) => found(await db.run('delete from articles where id = $1', [id]));

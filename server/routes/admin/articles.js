@@ -1,6 +1,6 @@
 import { articleForm } from '@hopward/common/schemas/article';
-import { readArticle, saveArticle, searchArticles } from '../../features/articles/articles.js';
-import { createRouter, editable } from '../../lib/router.js';
+import { deleteArticle, readArticle, saveArticle, searchArticles } from '../../features/articles/articles.js';
+import { createRouter, editable, withNoReply } from '../../lib/router.js';
 
 export function articleRoutes({ db }) {
   const router = createRouter();
@@ -10,5 +10,9 @@ export function articleRoutes({ db }) {
     read: readArticle,
     save: saveArticle,
   });
+  router.delete(
+    '/articles/:id',
+    withNoReply((req) => deleteArticle(db, req.params.id)),
+  );
   return router;
 }

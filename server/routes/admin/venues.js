@@ -3,7 +3,6 @@ import { venueForm } from '@hopward/common/schemas/venue';
 import { z } from 'zod';
 import { exportVenues, venueSheet } from '../../features/venues/sheet.js';
 import { readVenueAsOperator, saveVenue, searchVenues, setRetired } from '../../features/venues/venues.js';
-import { searchQuery } from '../../lib/paging.js';
 import { valid } from '../../lib/refusal.js';
 import { createRouter, editable } from '../../lib/router.js';
 import { sheetUpload } from './sheetUpload.js';

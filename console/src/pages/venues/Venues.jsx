@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { api } from '../../api';
 import { Action } from '../../kit/Action';
 import { SelectField } from '../../kit/fields';
-import { Badge, Page } from '../../kit/Page';
+import { Badge, NewLink, Page } from '../../kit/Page';
 import { SheetImport } from '../../kit/SheetImport';
 import { Table } from '../../kit/Table';
 import { DATUM_TITLES, TYPES } from './words';
@@ -39,9 +39,7 @@ export const Venues = () => (
         <Link to="import" className="button">
           Import
         </Link>
-        <Link to="new" className="button primary">
-          New venue
-        </Link>
+        <NewLink noun="venue" />
       </>
     }
   >

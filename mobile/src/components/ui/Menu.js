@@ -3,6 +3,7 @@ import { Switch, View } from 'react-native';
 import { themed, useColours } from '../../theme';
 import { Icon } from './Icon';
 import { Card, Column } from './Layout';
+import { closeSheet } from './Sheet';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -21,7 +22,18 @@ export function Menu({ children, ...rest }) {
 }
 
 /** With `checked`, true or false, it is one choice among several. Without `onPress` it only states a fact. */
-export function MenuRow({ icon, leading, title, detail, value, trailing, checked, tone = 'text', onPress }) {
+export function MenuRow({
+  icon,
+  leading,
+  title,
+  detail,
+  value,
+  trailing,
+  checked,
+  role = 'radio',
+  tone = 'text',
+  onPress,
+}) {
   const styles = useStyles();
   const isChoice = checked !== undefined;
   const content = (
@@ -49,9 +61,24 @@ export function MenuRow({ icon, leading, title, detail, value, trailing, checked
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Tappable gentle role={isChoice ? 'radio' : 'button'} aria-checked={checked} onPress={onPress} style={styles.row}>
+    <Tappable gentle role={isChoice ? role : 'button'} aria-checked={checked} onPress={onPress} style={styles.row}>
       {content}
     </Tappable>
+  );
+}
+
+/** A sheet's content for choosing one of `options`. Choosing closes the sheet. */
+export function Choices({ options, titleOf, value, onChange }) {
+  function choose(option) {
+    onChange(option);
+    closeSheet();
+  }
+  return (
+    <Menu role="radiogroup">
+      {options.map((option) => (
+        <MenuRow key={option} title={titleOf(option)} checked={option === value} onPress={() => choose(option)} />
+      ))}
+    </Menu>
   );
 }
 

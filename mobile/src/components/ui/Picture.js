@@ -25,6 +25,12 @@ export function Picture({ url, side, tint, style, children }) {
   );
 }
 
+export const GlyphPicture = ({ icon, side = 56, ...rest }) => (
+  <Picture side={side} {...rest}>
+    <Icon name={icon} size={side * 0.45} tone="amberText" />
+  </Picture>
+);
+
 export const Avatar = ({ person, side = 40 }) => (
   <Picture url={person.avatarUrl} side={side} style={styles.round}>
     {person.deleted ? (

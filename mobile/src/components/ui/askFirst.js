@@ -4,7 +4,7 @@ import { closeSheet, openSheet } from './Sheet';
 import { Text } from './Text';
 
 /** Asks before something that cannot be undone, and calls `proceed` on a yes. */
-export function askFirst({ title, body, action, cancel = i18n.t('kit.cancel') }, proceed) {
+export function askFirst({ title, body, action, kind = 'danger', cancel = i18n.t('kit.cancel') }, proceed) {
   function agree() {
     closeSheet();
     proceed();
@@ -13,7 +13,7 @@ export function askFirst({ title, body, action, cancel = i18n.t('kit.cancel') },
     title,
     <>
       {body && <Text tone="soft">{body}</Text>}
-      <Button kind="danger" title={action} onPress={agree} />
+      <Button kind={kind} title={action} onPress={agree} />
       <Button kind="secondary" title={cancel} onPress={closeSheet} />
     </>,
   );

@@ -47,4 +47,22 @@ export const account = {
   signOut: ['Sign out', '退出登录'],
   signOutTitle: ['Sign out?', '退出登录？'],
   signOutBody: ['What this phone has saved for your account will be cleared.', '本机为该账号保存的内容将被清除。'],
+  mine: {
+    Points: ['Points', '积分'],
+    Lists: ['My lists', '我的酒单'],
+    MyReviews: ['My reviews', '我的点评'],
+  },
+  streak: ['Day streak', '连续签到'],
+  noPoints: ['No points yet', '还没有积分'],
+  noPointsBody: [
+    'Check in on Discover each day, and earn 10 for your first review of a beer.',
+    '每天在“发现”签到，首次点评一款酒还可得 10 积分。',
+  ],
+  reasons: {
+    checkin: ['Check-in', '签到'],
+    review: ['Beer review', '点评酒款'],
+    redeem: ['Points mall', '积分兑换'],
+    refund: ['Refund', '积分退回'],
+    admin: ['Adjusted by Hopward', '平台调整'],
+  },
 };

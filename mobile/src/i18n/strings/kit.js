@@ -1,6 +1,7 @@
 export const kit = {
   appName: ['Hopward', '寻麦'],
   tabs: {
+    Discover: ['Discover', '发现'],
     Map: ['Map', '地图'],
     Me: ['Me', '我的'],
   },
@@ -35,4 +36,11 @@ export const kit = {
   justNow: ['just now', '刚刚'],
   dayPattern: ['d MMM yyyy', 'yyyy年M月d日'],
   momentPattern: ['EEE d MMM, HH:mm', 'M月d日 EEE HH:mm'],
+  edit: ['Edit', '编辑'],
+  done: ['Done', '完成'],
+  delete: ['Delete', '删除'],
+  remove: ['Remove {{name}}', '移除{{name}}'],
+  like: ['Like, {{likes}} so far', '点赞，已有 {{likes}} 个'],
+  points_one: ['1 point'],
+  points_other: ['{{count}} points', '{{count}} 积分'],
 };

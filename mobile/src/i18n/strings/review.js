@@ -22,4 +22,8 @@ export const review = {
     mouthfeel: ['Mouthfeel', '口感'],
     overall: ['Overall', '总评'],
   },
+  sort: { newest: ['Newest', '最新'], liked: ['Most liked', '最多赞'] },
+  of: { beer: ['Beers', '酒款'], venue: ['Venues', '店铺'] },
+  noneOfMine: ["You haven't reviewed any yet", '你还没有写过点评'],
+  noneOfMineBody: ['Open a beer or a venue and tap Review.', '打开酒款或店铺，点“写点评”。'],
 };

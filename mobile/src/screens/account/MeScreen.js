@@ -7,6 +7,8 @@ import {
   Icon,
   IconButton,
   Loaded,
+  Menu,
+  MenuRow,
   Page,
   Row,
   Screen,
@@ -15,7 +17,14 @@ import {
   Text,
 } from '../../components/ui';
 import { useUserId } from '../../state/session';
+import { Balance } from './PointsScreen';
 import { useMe } from './queries';
+
+const MINE = {
+  Points: 'sparkles-outline',
+  Lists: 'bookmark-outline',
+  MyReviews: 'create-outline',
+};
 
 function Account({ me }) {
   const { t } = useTranslation();
@@ -37,6 +46,17 @@ function Account({ me }) {
           <Icon name="chevron-forward" size={16} tone="soft" />
         </Row>
       </Card>
+      <Balance me={me} />
+      <Menu>
+        {Object.entries(MINE).map(([screen, icon]) => (
+          <MenuRow
+            key={screen}
+            icon={icon}
+            title={t(`account.mine.${screen}`)}
+            onPress={() => navigation.navigate(screen)}
+          />
+        ))}
+      </Menu>
     </Page>
   );
 }

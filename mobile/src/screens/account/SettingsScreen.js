@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { askFirst, ChoiceField, closeSheet, Menu, MenuRow, openSheet, Page, Screen } from '../../components/ui';
+import { askFirst, ChoiceField, Choices, Menu, MenuRow, openSheet, Page, Screen } from '../../components/ui';
 import { useDevice } from '../../hooks/useDevice';
 import { usePreferences } from '../../state/preferences';
 import { useUserId } from '../../state/session';
@@ -11,29 +11,21 @@ function MapsAppRow() {
   const { links } = useDevice();
   const mapsApp = usePreferences((preferences) => preferences.mapsApp);
 
-  function choose(app) {
-    usePreferences.setState({ mapsApp: app });
-    closeSheet();
-  }
+  const titleOf = (app) => t(`venue.mapsApps.${app}`);
+
   async function ask() {
     const apps = ['ask', ...(await availableMapsApps(links))];
     openSheet(
       t('account.mapsApp'),
-      <Menu role="radiogroup">
-        {apps.map((app) => (
-          <MenuRow key={app} title={t(`venue.mapsApps.${app}`)} checked={app === mapsApp} onPress={() => choose(app)} />
-        ))}
-      </Menu>,
+      <Choices
+        options={apps}
+        titleOf={titleOf}
+        value={mapsApp}
+        onChange={(app) => usePreferences.setState({ mapsApp: app })}
+      />,
     );
   }
-  return (
-    <MenuRow
-      icon="navigate-outline"
-      title={t('account.mapsApp')}
-      detail={t(`venue.mapsApps.${mapsApp}`)}
-      onPress={ask}
-    />
-  );
+  return <MenuRow icon="navigate-outline" title={t('account.mapsApp')} detail={titleOf(mapsApp)} onPress={ask} />;
 }
 
 function AccountMenu() {

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { api, single } from '../../api';
+import { api, paged, single } from '../../api';
 import { KEPT, queryClient } from '../../queryClient';
 import { forgetSession, useSession, useUserId } from '../../state/session';
 
@@ -7,6 +7,11 @@ export const useMe = () => useQuery({ ...single(['me'], '/me'), ...KEPT, enabled
 
 /** Which of `phoneSignIn`, `notifications` and `payments` the server has a vendor for. */
 export const useCapabilities = () => useQuery({ ...single(['capabilities'], '/capabilities'), ...KEPT }).data ?? {};
+
+export const ledgerQuery = paged(['me', 'points'], '/me/points');
+
+/** `kind` is beer or venue. */
+export const myReviewsQuery = (kind) => paged(['me', 'reviews', kind], `/me/${kind}-reviews`);
 
 export async function changeAccount(change) {
   queryClient.setQueryData(['me'], await api.patch('/me', change));

@@ -15,7 +15,7 @@ export const useSearch = keptStore(
     city: null,
     types: [],
     chosenRadius: DEFAULT_RADIUS_KM,
-    /** A picked city is searched whole until a radius is chosen. */
+    /** A picked city, or a hunt for one beer, takes the widest radius until a radius is chosen. */
     wholeCity: false,
     /** Null, 'now', or an ISO instant. */
     open: null,
@@ -51,6 +51,8 @@ export const searchAroundUser = (user) =>
   reframe('nearest', { user, origin: { ...user, kind: 'user' }, city: null, wholeCity: false });
 
 export const searchArea = (centre) => setState({ origin: { ...centre, kind: 'area' } });
+
+export const searchBeer = (beer) => reframe('nearest', { beer, open: null, wholeCity: true });
 
 export const chooseRadius = (chosenRadius) => reframe('ring', { chosenRadius, wholeCity: false });
 

@@ -30,6 +30,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { fullAddress } from '../../lib/venueWords';
 import { RADIUS } from '../../theme';
 import { copyAddress, useNavigateTo } from './handoff';
+import { OnTap } from './OnTap';
 import { useVenue, venueReviewsQuery } from './queries';
 
 function Cover({ venue }) {
@@ -101,6 +102,7 @@ function About({ venue }) {
         <MenuRow icon="location-outline" title={fullAddress(venue)} />
         {venue.phone && <MenuRow icon="call-outline" title={venue.phone} />}
       </Menu>
+      {venue.taps && <OnTap venue={venue} />}
       <Section title={t('review.title')}>
         <ScoreBars record={venue} aspects={VENUE_ASPECTS} />
       </Section>

@@ -1,0 +1,17 @@
+export const list = {
+  add: ['Add to list', '加入酒单'],
+  new: ['New list', '新建酒单'],
+  name: ['List name', '酒单名称'],
+  rename: ['Rename', '重命名'],
+  delete: ['Delete list', '删除酒单'],
+  deleteTitle: ['Delete “{{name}}”?', '删除“{{name}}”？'],
+  items_one: ['1 item'],
+  items_other: ['{{count}} items', '{{count}} 款酒'],
+  none: ['No lists yet', '还没有酒单'],
+  noneBody: ['Keep the beers you loved, or mean to try.', '把喜欢的、想喝的酒都记下来。'],
+  empty: ['Nothing in this list', '酒单还是空的'],
+  emptyBody: ['Open a beer and tap Add to list.', '打开一款酒，点“加入酒单”。'],
+  moveUp: ['Move {{name}} up', '上移{{name}}'],
+  moveDown: ['Move {{name}} down', '下移{{name}}'],
+  waiting: ["Your changes will sync when you're back online.", '修改会在恢复网络后同步。'],
+};
