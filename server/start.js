@@ -6,6 +6,7 @@ import { repeatDueWork } from './dueWork.js';
 import { followVenues } from './features/nearby/followVenues.js';
 import { createLog } from './lib/log.js';
 import { migrate } from './migrate.js';
+import { serveSockets } from './socket/index.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 
@@ -26,6 +27,7 @@ export async function startServer(handedIn) {
   const server = createServer(createApp(parts));
   // Longer than a proxy's usual 60 s, so it never reuses a connection that is being closed.
   server.keepAliveTimeout = 65_000;
+  const stopSockets = await serveSockets(server, parts);
   await once(server.listen(settings.PORT), 'listening');
   const stopDueWork = repeatDueWork(parts);
 
@@ -33,7 +35,7 @@ export async function startServer(handedIn) {
     const closed = once(server.close(), 'close');
     const sweep = setInterval(() => server.closeIdleConnections(), 50);
     const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-    await Promise.all([closed, stopDueWork()]);
+    await Promise.all([closed, stopSockets(), stopDueWork()]);
     clearInterval(sweep);
     clearTimeout(deadline);
     await Promise.all([db.close(), mapDb.close()]);

@@ -20,14 +20,17 @@ export function toRefusal(error) {
   return new Refusal(500, 'internal', 'Something went wrong on our side', '服务器出错了');
 }
 
+export const errorBody = ({ code, words, problems }, language) => ({
+  error: { code, message: words[language], fields: problems && inLanguage(problems, language) },
+});
+
 export const replyWithError = (log) => (error, req, res, next) => {
   if (res.headersSent) return next(error);
-  const { status, code, words, problems } = toRefusal(error);
-  if (status >= 500) log.error({ err: error, path: req.path });
-  const language = languageOf(req);
+  const refusal = toRefusal(error);
+  if (refusal.status >= 500) log.error({ err: error, path: req.path });
   res
-    .status(status)
+    .status(refusal.status)
     .type('json')
     .set('Cache-Control', 'no-store')
-    .json({ error: { code, message: words[language], fields: problems && inLanguage(problems, language) } });
+    .json(errorBody(refusal, languageOf(req)));
 };

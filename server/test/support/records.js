@@ -1,4 +1,5 @@
 // Makes records through the API, as an operator would.
+import { addDays } from 'date-fns';
 import sharp from 'sharp';
 import { upload } from './caller.js';
 
@@ -31,3 +32,8 @@ export const beerScores = (score) => ({
   mouthfeel: score,
   overall: score,
 });
+
+export const addPost = (author, facts) => author.ok.post('/posts', { title: 'Friday?', ...facts });
+
+export const addMeetup = (host, clock) =>
+  addPost(host, { topic: 'meetup', meetupAt: addDays(clock.now(), 2), meetupPlace: '麦浪', capacity: 4 });
