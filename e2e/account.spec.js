@@ -80,7 +80,7 @@ test('signing in by phone, changing language, and signing out, which leaves noth
   await app.tap('Settings');
   await app.radio('简体中文').click();
   await app.tap('退出登录');
-  await app.page.getByRole('dialog').getByRole('button', { name: '退出登录' }).click();
+  await app.confirm('退出登录');
   await app.tap('返回');
   await expect(app.text('你还没有登录')).toBeVisible();
   await expect.poll(() => app.page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Nora|token/);

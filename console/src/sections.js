@@ -2,6 +2,7 @@ import { ArticleForm, Articles } from './pages/Articles';
 import { BeerForm, BeerImport, Beers, Suggestions } from './pages/Beers';
 import { Breweries, BreweryForm } from './pages/Breweries';
 import { People, Person } from './pages/People';
+import { Reports } from './pages/Reports';
 import { VenueForm } from './pages/venues/VenueForm';
 import { VenueImport, Venues } from './pages/venues/Venues';
 
@@ -12,5 +13,6 @@ export const SECTIONS = [
   { path: 'suggestions', title: 'Suggestions', pages: { '': Suggestions, ':id': BeerForm } },
   { path: 'breweries', title: 'Breweries', pages: { '': Breweries, ':id': BreweryForm } },
   { path: 'articles', title: 'Articles', pages: { '': Articles, ':id': ArticleForm } },
+  { path: 'reports', title: 'Reports', pages: { '': Reports } },
   { path: 'people', title: 'People', pages: { '': People, ':id': Person } },
 ];

@@ -11,6 +11,7 @@ export const SWITCHES = {
     hang: 'Never gets a fix',
   },
   camera: { allowed: 'Allowed', denied: 'Permission denied' },
+  contacts: { allowed: 'Allowed', denied: 'Permission denied' },
   network: { online: 'Online', offline: 'Offline' },
   phone: { android: 'Android, with maps apps', ios: 'iPhone, with maps apps', bare: 'Android, with none' },
 };

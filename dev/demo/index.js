@@ -1,5 +1,6 @@
 import { addDemoArticles } from './articles.js';
 import { addDemoBeers } from './beers.js';
+import { addDemoCommunity } from './community.js';
 import { addDemoPeople } from './people.js';
 import { createRandom } from './random.js';
 import { addDemoVenues } from './venues.js';
@@ -17,4 +18,5 @@ export async function addDemoData(live) {
   world.venues = await addDemoVenues(parts, world);
   world.beers = await addDemoBeers(parts, world);
   await addDemoArticles(parts, world);
+  await addDemoCommunity(parts, world);
 }

@@ -31,6 +31,7 @@ export function drive(page, { appUrl, apiUrl }) {
     toast: page.getByRole('alert'),
     handedOff: page.locator('.handed-off'),
     tap: (name) => byRole('button')(name).last().click(),
+    confirm: (name) => page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
 
     /** Opens the app past the age gate and the location prompt, unless it is `fresh`. */
     async open(path = '/', { as, fresh, preferences, ...switches } = {}) {

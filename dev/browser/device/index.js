@@ -1,7 +1,9 @@
 import { useSwitches } from '../switches';
 import { camera } from './camera';
+import { contacts } from './contacts';
 import { links } from './links';
 import { location } from './location';
+import { MomentPicker } from './MomentPicker';
 import { photos } from './photos';
 
 const secureStore = {
@@ -31,4 +33,14 @@ const backButton = {
 };
 
 /** The browser's stand-ins for mobile/src/device. */
-export const device = { backButton, camera, connectivity, links, location, photos, secureStore };
+export const device = {
+  backButton,
+  camera,
+  connectivity,
+  contacts,
+  links,
+  location,
+  MomentPicker,
+  photos,
+  secureStore,
+};

@@ -1,26 +1,35 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '../hooks/useNow';
+import { i18n } from '../i18n';
 import { writeAge } from '../lib/dates';
 import { TARGET } from '../theme';
-import { Avatar, Column, Row, Text } from './ui';
+import { Avatar, Column, Tappable, Text } from './ui';
 
-/** Who wrote something, and when. */
+export const nameOf = (person) => (person.deleted ? i18n.t('account.deletedUser') : person.nickname);
+
+/** Who wrote something, and when. It opens their page. */
 export function Byline({ author, at }) {
-  const { t } = useTranslation();
+  const navigation = useNavigation();
   const now = useNow();
-  return (
-    <Row style={styles.byline}>
+  const content = (
+    <>
       <Avatar person={author} side={36} />
       <Column gap={0} fill>
         <Text type="label" lines={1}>
-          {author.deleted ? t('account.deletedUser') : author.nickname}
+          {nameOf(author)}
         </Text>
         <Text type="small" tone="soft">
           {writeAge(at, now)}
         </Text>
       </Column>
-    </Row>
+    </>
+  );
+  if (author.deleted) return <View style={styles.byline}>{content}</View>;
+  return (
+    <Tappable gentle onPress={() => navigation.navigate('Person', { id: author.id })} style={styles.byline}>
+      {content}
+    </Tappable>
   );
 }
 

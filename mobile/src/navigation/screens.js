@@ -10,12 +10,20 @@ import { ReportTapScreen } from '../screens/beers/ReportTapScreen';
 import { ScanScreen } from '../screens/beers/ScanScreen';
 import { SearchScreen } from '../screens/beers/SearchScreen';
 import { SuggestBeerScreen } from '../screens/beers/SuggestBeerScreen';
+import { ChatScreen } from '../screens/chat/ChatScreen';
+import { ChatsScreen } from '../screens/chat/ChatsScreen';
+import { CommunityScreen } from '../screens/community/CommunityScreen';
+import { ComposeScreen } from '../screens/community/ComposeScreen';
+import { PostScreen } from '../screens/community/PostScreen';
 import { ArticleScreen } from '../screens/discover/ArticleScreen';
 import { ArticlesScreen } from '../screens/discover/ArticlesScreen';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { BeerListScreen } from '../screens/lists/BeerListScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { MapScreen } from '../screens/map/MapScreen';
+import { ContactsScreen } from '../screens/people/ContactsScreen';
+import { FriendsScreen } from '../screens/people/FriendsScreen';
+import { PersonScreen } from '../screens/people/PersonScreen';
 import { PhotosScreen } from '../screens/PhotosScreen';
 import { DriverScreen } from '../screens/venues/DriverScreen';
 import { VenueReviewScreen } from '../screens/venues/VenueReviewScreen';
@@ -26,6 +34,7 @@ import { VenueScreen } from '../screens/venues/VenueScreen';
 export const TABS = {
   Discover: { screen: DiscoverScreen, path: 'discover', icon: 'compass' },
   Map: { screen: MapScreen, path: 'map', icon: 'map' },
+  Community: { screen: CommunityScreen, path: 'community', icon: 'people' },
   Me: { screen: MeScreen, path: 'me', icon: 'person-circle' },
 };
 
@@ -45,6 +54,13 @@ export const SCREENS = {
   BeerList: { screen: BeerListScreen, path: 'lists/:id' },
   Points: { screen: PointsScreen, path: 'points' },
   MyReviews: { screen: MyReviewsScreen, path: 'my-reviews' },
+  Compose: { screen: ComposeScreen, path: 'compose' },
+  Post: { screen: PostScreen, path: 'posts/:id' },
+  Person: { screen: PersonScreen, path: 'people/:id' },
+  Friends: { screen: FriendsScreen, path: 'friends' },
+  Contacts: { screen: ContactsScreen, path: 'contacts' },
+  Chats: { screen: ChatsScreen, path: 'chats' },
+  Chat: { screen: ChatScreen, path: 'chats/:id' },
   Photos: { screen: PhotosScreen, path: 'photos' },
   SignIn: { screen: SignInScreen, path: 'sign-in' },
   Profile: { screen: ProfileScreen, path: 'profile' },

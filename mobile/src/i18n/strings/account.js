@@ -51,6 +51,7 @@ export const account = {
     Points: ['Points', '积分'],
     Lists: ['My lists', '我的酒单'],
     MyReviews: ['My reviews', '我的点评'],
+    Friends: ['Friends', '酒友'],
   },
   streak: ['Day streak', '连续签到'],
   noPoints: ['No points yet', '还没有积分'],
@@ -65,4 +66,5 @@ export const account = {
     refund: ['Refund', '积分退回'],
     admin: ['Adjusted by Hopward', '平台调整'],
   },
+  notifications: ['Notifications', '消息通知'],
 };

@@ -1,8 +1,11 @@
 export { account } from './account';
 export { beer } from './beer';
+export { chat } from './chat';
 export { discover } from './discover';
 export { kit } from './kit';
 export { list } from './list';
 export { map } from './map';
+export { people } from './people';
+export { post } from './post';
 export { review } from './review';
 export { venue } from './venue';

@@ -3,6 +3,7 @@ export const kit = {
   tabs: {
     Discover: ['Discover', '发现'],
     Map: ['Map', '地图'],
+    Community: ['Community', '社区'],
     Me: ['Me', '我的'],
   },
   back: ['Back', '返回'],
@@ -43,4 +44,6 @@ export const kit = {
   like: ['Like, {{likes}} so far', '点赞，已有 {{likes}} 个'],
   points_one: ['1 point'],
   points_other: ['{{count}} points', '{{count}} 积分'],
+  send: ['Send', '发送'],
+  noUndo: ["This can't be undone.", '此操作无法撤销。'],
 };

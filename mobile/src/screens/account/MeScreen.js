@@ -24,6 +24,7 @@ const MINE = {
   Points: 'sparkles-outline',
   Lists: 'bookmark-outline',
   MyReviews: 'create-outline',
+  Friends: 'people-outline',
 };
 
 function Account({ me }) {

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { askFirst, ChoiceField, Choices, Menu, MenuRow, openSheet, Page, Screen } from '../../components/ui';
+import { askFirst, ChoiceField, Choices, Menu, MenuRow, openSheet, Page, Screen, SwitchRow } from '../../components/ui';
 import { useDevice } from '../../hooks/useDevice';
+import { useWrite } from '../../hooks/useWrite';
 import { usePreferences } from '../../state/preferences';
 import { useUserId } from '../../state/session';
 import { availableMapsApps } from '../venues/handoff';
-import { signOut } from './queries';
+import { changeAccount, signOut, useCapabilities, useMe } from './queries';
 
 function MapsAppRow() {
   const { t } = useTranslation();
@@ -30,6 +31,9 @@ function MapsAppRow() {
 
 function AccountMenu() {
   const { t } = useTranslation();
+  const { data: me } = useMe();
+  const offered = useCapabilities();
+  const [setNotifications] = useWrite((notifications) => changeAccount({ notifications }));
   const askSignOut = () =>
     askFirst(
       { title: t('account.signOutTitle'), body: t('account.signOutBody'), action: t('account.signOut') },
@@ -37,6 +41,14 @@ function AccountMenu() {
     );
   return (
     <Menu>
+      {offered.notifications && me && (
+        <SwitchRow
+          icon="notifications-outline"
+          title={t('account.notifications')}
+          value={me.notifications}
+          onChange={setNotifications}
+        />
+      )}
       <MenuRow icon="log-out-outline" title={t('account.signOut')} onPress={askSignOut} />
     </Menu>
   );

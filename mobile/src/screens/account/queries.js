@@ -1,4 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { api, paged, single } from '../../api';
 import { KEPT, queryClient } from '../../queryClient';
 import { forgetSession, useSession, useUserId } from '../../state/session';
@@ -14,7 +16,18 @@ export const ledgerQuery = paged(['me', 'points'], '/me/points');
 export const myReviewsQuery = (kind) => paged(['me', 'reviews', kind], `/me/${kind}-reviews`);
 
 export async function changeAccount(change) {
-  queryClient.setQueryData(['me'], await api.patch('/me', change));
+  const me = await api.patch('/me', change);
+  if (me.id === useSession.getState().userId) queryClient.setQueryData(['me'], me);
+}
+
+/** Tells the server which language to write this user's notifications in. */
+export function useAccountLanguage() {
+  const { language } = useTranslation().i18n;
+  const saved = useMe().data?.language;
+  useEffect(() => {
+    // If this fails, it is tried again at the next start.
+    if (saved && saved !== language) changeAccount({ language }).catch(() => {});
+  }, [saved, language]);
 }
 
 /** Works offline too: the phone forgets the token whether or not the server hears of it. */
