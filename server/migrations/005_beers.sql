@@ -51,6 +51,7 @@ create table beer_terms (
   primary key (tier, term, beer_id) include (style_key, abv, only_for)
 );
 create index on beer_terms (beer_id);
+create index on beer_terms (only_for) where only_for is not null;
 
 create table beer_barcodes (
   code text not null,

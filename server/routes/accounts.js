@@ -1,5 +1,6 @@
 import { accountChange, codeAnswer, codeRequest } from '@hopward/common/schemas/account';
 import { sendCode, spendCode } from '../features/accounts/codes.js';
+import { deleteAccount } from '../features/accounts/deletion.js';
 import { endSession, startSession } from '../features/accounts/sessions.js';
 import { changeAccount, findOrCreateUser, readAccount } from '../features/accounts/users.js';
 import { languageOf } from '../lib/language.js';
@@ -37,6 +38,12 @@ export function accountRoutes(parts) {
     await changeAccount(parts, req.user.id, valid(accountChange, req.body));
     res.json(await readAccount(parts, req.user.id));
   });
+
+  router.delete(
+    '/me',
+    signedIn,
+    withNoReply((req) => deleteAccount(parts, req.user.id)),
+  );
 
   return router;
 }

@@ -13,6 +13,7 @@ import {
 } from '../features/beers/reviews.js';
 import { listStyles, searchBeers } from '../features/beers/search.js';
 import { venuesServing } from '../features/beers/taps.js';
+import { productIdFor } from '../features/shop/products.js';
 import { pageQuery, searchQuery } from '../lib/paging.js';
 import { valid } from '../lib/refusal.js';
 import { createRouter, onAndOff } from '../lib/router.js';
@@ -42,7 +43,8 @@ export function beerRoutes(parts) {
 
   router.get('/beers/:id', async (req, res) => {
     const beer = await beerOf(req);
-    res.json({ ...beer, myReview: req.user ? await ownBeerReview(db, beer.id, req.user.id) : null });
+    const myReview = req.user ? await ownBeerReview(db, beer.id, req.user.id) : null;
+    res.json({ ...beer, myReview, productId: await productIdFor(db, beer.id, req.user) });
   });
 
   router.get('/beers/:id/venues', async (req, res) => {

@@ -13,7 +13,7 @@ export const authorOf = (userIdColumn) =>
 
 /** Makes one user's writes take turns. A transaction takes this lock before any other, so two cannot deadlock. */
 export const lockUser = async (tx, userId) =>
-  found(await tx.one('select is_member from users where id = $1 and not deleted for no key update', [userId]));
+  found(await tx.one('select id, is_member from users where id = $1 and not deleted for no key update', [userId]));
 
 export async function findOrCreateUser({ db, clock, settings }, { email, phone }, language = 'en') {
   const column = email ? 'email' : 'phone_hash';

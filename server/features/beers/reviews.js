@@ -5,6 +5,7 @@ import { saveRow } from '../../lib/rows.js';
 import { authorOf, lockUser } from '../accounts/users.js';
 import { checkPhotos } from '../media/photos.js';
 import { awardReview } from '../points/earning.js';
+import { fulfilTasting } from '../tastings/applications.js';
 import { lockApprovedBeer } from './beers.js';
 
 /** A review `r` as the user in $1 sees it. */
@@ -25,7 +26,14 @@ export async function saveBeerReview({ db, clock }, beerId, userId, review) {
     await lockUser(tx, userId);
     await lockApprovedBeer(tx, beerId, userId);
     const earlier = await ownBeerReview(tx, beerId, userId);
-    await saveRow(tx, 'beer_reviews', earlier?.id, { ...review, beerId, userId, createdAt: earlier?.createdAt ?? now });
+    const tastingId = (await fulfilTasting(tx, userId, beerId, now)) ?? earlier?.tastingId;
+    await saveRow(tx, 'beer_reviews', earlier?.id, {
+      ...review,
+      beerId,
+      userId,
+      tastingId,
+      createdAt: earlier?.createdAt ?? now,
+    });
     await tx.run(
       `update beers set (${BEER_ASPECTS.map((aspect) => `avg_${aspect}`)}, review_count) =
          (select ${BEER_ASPECTS.map((aspect) => `avg(${aspect})`)}, count(*) from beer_reviews where beer_id = $1)
