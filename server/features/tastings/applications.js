@@ -68,6 +68,7 @@ export async function pickWinners(parts, id, userIds) {
         orderId,
       ]);
     }
+    await tx.run('update tastings set winners_picked = true where id = $1', [id]);
     return { title: tasting.title, applications: decided };
   });
 
