@@ -85,3 +85,14 @@ test('signing in by phone, changing language, and signing out, which leaves noth
   await expect(app.text('你还没有登录')).toBeVisible();
   await expect.poll(() => app.page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Nora|token/);
 });
+
+test('notifications are switched off, and the account deleted, in Settings', async ({ api, app }) => {
+  const user = await api.signIn();
+  await app.open('/settings', { as: user });
+  await app.page.getByRole('switch', { name: 'Notifications' }).click();
+  await expect.poll(async () => (await user.ok.get('/me')).notifications).toBe(false);
+  await app.tap('Delete account');
+  await app.confirm('Delete account');
+  await expect(app.toast).toContainText('Your account has been deleted');
+  expect((await user.get('/me')).status).toBe(401);
+});

@@ -27,6 +27,13 @@ export function Desk({ apiUrl }) {
   const switches = useSwitches();
   const phone = useRef(null);
 
+  const decline = (declining) =>
+    fetch(`${apiUrl}/dev/payments`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ declining }),
+    });
+
   function reinstall() {
     localStorage.clear();
     useSwitches.setState({ locationAsked: false });
@@ -50,7 +57,15 @@ export function Desk({ apiUrl }) {
             </select>
           </label>
         ))}
+        <label>
+          payments
+          <select onChange={({ target }) => decline(target.value === 'decline')}>
+            <option value="confirm">Confirmed</option>
+            <option value="decline">Declined</option>
+          </select>
+        </label>
         <div>
+          {' '}
           <button onClick={() => phone.current.contentWindow.location.reload()}>Restart the app</button>{' '}
           <button onClick={reinstall}>Reinstall it</button>
         </div>

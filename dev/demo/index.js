@@ -3,6 +3,7 @@ import { addDemoBeers } from './beers.js';
 import { addDemoCommunity } from './community.js';
 import { addDemoPeople } from './people.js';
 import { createRandom } from './random.js';
+import { addDemoShop } from './shop.js';
 import { addDemoVenues } from './venues.js';
 
 const DAY_MS = 86_400_000;
@@ -19,4 +20,5 @@ export async function addDemoData(live) {
   world.beers = await addDemoBeers(parts, world);
   await addDemoArticles(parts, world);
   await addDemoCommunity(parts, world);
+  await addDemoShop(parts, world);
 }

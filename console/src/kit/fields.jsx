@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useField, useFormikContext } from 'formik';
-import { useId } from 'react';
+import { useId, useState } from 'react';
 import { api } from '../api';
 
 /** A label, a control, and the field's error or hint. `children` gets the control's props. */
@@ -23,6 +23,17 @@ export function Field({ name, label, hint, wide, failure, children }) {
 export function TextField({ name, label, hint, wide, failure, ...rest }) {
   const Control = rest.rows ? 'textarea' : 'input';
   return <Field {...{ name, label, hint, wide, failure }}>{(control) => <Control {...control} {...rest} />}</Field>;
+}
+
+/** A field typed in another form than it is kept in, such as yuan for fen. `show` and `read` convert. */
+export function ConvertedField({ show, read, ...field }) {
+  const [{ value }, , { setValue }] = useField(field.name);
+  const [typed, setTyped] = useState(value ? show(value) : '');
+  function onChange({ target }) {
+    setTyped(target.value);
+    setValue(read(target.value));
+  }
+  return <TextField {...field} value={typed} onChange={onChange} />;
 }
 
 /** `options` maps each value to its title. */

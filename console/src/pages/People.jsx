@@ -1,6 +1,7 @@
 import { pointsAdjustment } from '@hopward/common/schemas/account';
 import { Link, useParams } from 'react-router';
 import { api, refreshAll, useGet } from '../api';
+import { Action } from '../kit/Action';
 import { TextField } from '../kit/fields';
 import { Form } from '../kit/Form';
 import { Badge, Loaded, Page } from '../kit/Page';
@@ -47,6 +48,12 @@ export const People = () => (
 export function Person() {
   const path = `/admin/users/${useParams().id}`;
 
+  const membership = ({ isMember }) => (
+    <Action kind={isMember ? 'danger' : 'primary'} run={() => api.patch(path, { isMember: !isMember })} done="Saved">
+      {isMember ? 'Revoke membership' : 'Grant membership'}
+    </Action>
+  );
+
   async function adjust(values, formik) {
     await api.post(`${path}/points`, values);
     formik.resetForm();
@@ -56,7 +63,7 @@ export function Person() {
   return (
     <Loaded query={useGet(path)}>
       {(user) => (
-        <Page title={user.nickname}>
+        <Page title={user.nickname} actions={membership(user)}>
           <h2>{user.points} points</h2>
           <Form schema={pointsAdjustment} initialValues={{ delta: '' }} save={adjust} submit="Adjust points">
             <TextField name="delta" label="Change" hint="Like 50 to give points, or -50 to take them." />

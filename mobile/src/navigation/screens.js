@@ -4,6 +4,8 @@ import { PointsScreen } from '../screens/account/PointsScreen';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
+import { AddressesScreen } from '../screens/addresses/AddressesScreen';
+import { AddressScreen } from '../screens/addresses/AddressScreen';
 import { BeerReviewScreen } from '../screens/beers/BeerReviewScreen';
 import { BeerScreen } from '../screens/beers/BeerScreen';
 import { ReportTapScreen } from '../screens/beers/ReportTapScreen';
@@ -25,6 +27,15 @@ import { ContactsScreen } from '../screens/people/ContactsScreen';
 import { FriendsScreen } from '../screens/people/FriendsScreen';
 import { PersonScreen } from '../screens/people/PersonScreen';
 import { PhotosScreen } from '../screens/PhotosScreen';
+import { CartScreen } from '../screens/shop/CartScreen';
+import { CheckoutScreen } from '../screens/shop/CheckoutScreen';
+import { OrderScreen } from '../screens/shop/OrderScreen';
+import { OrdersScreen } from '../screens/shop/OrdersScreen';
+import { ProductScreen } from '../screens/shop/ProductScreen';
+import { ShopScreen } from '../screens/shop/ShopScreen';
+import { ApplyScreen } from '../screens/tastings/ApplyScreen';
+import { TastingScreen } from '../screens/tastings/TastingScreen';
+import { TastingsScreen } from '../screens/tastings/TastingsScreen';
 import { DriverScreen } from '../screens/venues/DriverScreen';
 import { VenueReviewScreen } from '../screens/venues/VenueReviewScreen';
 import { VenueScreen } from '../screens/venues/VenueScreen';
@@ -35,6 +46,7 @@ export const TABS = {
   Discover: { screen: DiscoverScreen, path: 'discover', icon: 'compass' },
   Map: { screen: MapScreen, path: 'map', icon: 'map' },
   Community: { screen: CommunityScreen, path: 'community', icon: 'people' },
+  Shop: { screen: ShopScreen, path: 'shop', icon: 'storefront' },
   Me: { screen: MeScreen, path: 'me', icon: 'person-circle' },
 };
 
@@ -61,6 +73,17 @@ export const SCREENS = {
   Contacts: { screen: ContactsScreen, path: 'contacts' },
   Chats: { screen: ChatsScreen, path: 'chats' },
   Chat: { screen: ChatScreen, path: 'chats/:id' },
+  Product: { screen: ProductScreen, path: 'products/:id' },
+  Cart: { screen: CartScreen, path: 'cart' },
+  Checkout: { screen: CheckoutScreen, path: 'checkout' },
+  Orders: { screen: OrdersScreen, path: 'orders' },
+  Order: { screen: OrderScreen, path: 'orders/:id' },
+  Addresses: { screen: AddressesScreen, path: 'addresses' },
+  Address: { screen: AddressScreen, path: 'addresses/:id' },
+  Tastings: { screen: TastingsScreen, path: 'tastings' },
+  MyTastings: { screen: TastingsScreen, path: 'my-tastings' },
+  Tasting: { screen: TastingScreen, path: 'tastings/:id' },
+  Apply: { screen: ApplyScreen, path: 'tastings/:id/apply' },
   Photos: { screen: PhotosScreen, path: 'photos' },
   SignIn: { screen: SignInScreen, path: 'sign-in' },
   Profile: { screen: ProfileScreen, path: 'profile' },

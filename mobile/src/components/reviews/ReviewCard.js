@@ -10,6 +10,7 @@ export function ReviewCard({ review, aspects, heading, action }) {
     <Card>
       <Row>
         {heading ?? <Byline author={review.author} at={review.createdAt} />}
+        {review.tastingId && <Tag title={t('review.tasting')} />}
         <Tag kind="amber" icon="star" title={score.toFixed(1)} />
       </Row>
       {review.text !== '' && <Text selectable>{review.text}</Text>}

@@ -28,10 +28,10 @@ export function Notice({ icon, title, body, action, children }) {
 }
 
 /** A quiet line about the content below it. */
-export function Banner({ icon, text, action }) {
+export function Banner({ icon, text, action, role = 'status' }) {
   const styles = useStyles();
   return (
-    <Row role="status" style={styles.banner}>
+    <Row role={role} style={styles.banner}>
       <Icon name={icon} size={16} tone="amberText" />
       <Text type="note" tone="amberText" fill style={styles.bannerText}>
         {text}

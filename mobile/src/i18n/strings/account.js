@@ -52,6 +52,9 @@ export const account = {
     Lists: ['My lists', '我的酒单'],
     MyReviews: ['My reviews', '我的点评'],
     Friends: ['Friends', '酒友'],
+    Orders: ['My orders', '我的订单'],
+    MyTastings: ['My tastings', '我的试饮'],
+    Addresses: ['Addresses', '收货地址'],
   },
   streak: ['Day streak', '连续签到'],
   noPoints: ['No points yet', '还没有积分'],
@@ -67,4 +70,11 @@ export const account = {
     admin: ['Adjusted by Hopward', '平台调整'],
   },
   notifications: ['Notifications', '消息通知'],
+  delete: ['Delete account', '注销账号'],
+  deleteTitle: ['Delete your account?', '确定注销账号？'],
+  deleteBody: [
+    'Your profile, points, lists, addresses and messages will be gone for good. Reviews and posts stay, without your name. Orders you have paid for are still delivered.',
+    '资料、积分、酒单、地址和私信将被永久清除。点评和帖子会匿名保留。已付款的订单仍会照常配送。',
+  ],
+  deleted: ['Your account has been deleted', '账号已注销'],
 };

@@ -1,4 +1,5 @@
 export { account } from './account';
+export { address } from './address';
 export { beer } from './beer';
 export { chat } from './chat';
 export { discover } from './discover';
@@ -8,4 +9,6 @@ export { map } from './map';
 export { people } from './people';
 export { post } from './post';
 export { review } from './review';
+export { shop } from './shop';
+export { tasting } from './tasting';
 export { venue } from './venue';

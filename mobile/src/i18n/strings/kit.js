@@ -4,6 +4,7 @@ export const kit = {
     Discover: ['Discover', '发现'],
     Map: ['Map', '地图'],
     Community: ['Community', '社区'],
+    Shop: ['Shop', '商店'],
     Me: ['Me', '我的'],
   },
   back: ['Back', '返回'],

@@ -26,4 +26,5 @@ export const review = {
   of: { beer: ['Beers', '酒款'], venue: ['Venues', '店铺'] },
   noneOfMine: ["You haven't reviewed any yet", '你还没有写过点评'],
   noneOfMineBody: ['Open a beer or a venue and tap Review.', '打开酒款或店铺，点“写点评”。'],
+  tasting: ['Free tasting', '免费试饮'],
 };

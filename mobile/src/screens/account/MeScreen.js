@@ -25,6 +25,9 @@ const MINE = {
   Lists: 'bookmark-outline',
   MyReviews: 'create-outline',
   Friends: 'people-outline',
+  Orders: 'receipt-outline',
+  MyTastings: 'flask-outline',
+  Addresses: 'home-outline',
 };
 
 function Account({ me }) {

@@ -1,11 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { askFirst, ChoiceField, Choices, Menu, MenuRow, openSheet, Page, Screen, SwitchRow } from '../../components/ui';
+import {
+  askFirst,
+  ChoiceField,
+  Choices,
+  Menu,
+  MenuRow,
+  openSheet,
+  Page,
+  Screen,
+  SwitchRow,
+  toast,
+} from '../../components/ui';
 import { useDevice } from '../../hooks/useDevice';
 import { useWrite } from '../../hooks/useWrite';
 import { usePreferences } from '../../state/preferences';
 import { useUserId } from '../../state/session';
 import { availableMapsApps } from '../venues/handoff';
-import { changeAccount, signOut, useCapabilities, useMe } from './queries';
+import { changeAccount, deleteAccount, signOut, useCapabilities, useMe } from './queries';
 
 function MapsAppRow() {
   const { t } = useTranslation();
@@ -34,6 +45,9 @@ function AccountMenu() {
   const { data: me } = useMe();
   const offered = useCapabilities();
   const [setNotifications] = useWrite((notifications) => changeAccount({ notifications }));
+  const [remove] = useWrite(() => deleteAccount().then(() => toast(t('account.deleted'))));
+  const askDelete = () =>
+    askFirst({ title: t('account.deleteTitle'), body: t('account.deleteBody'), action: t('account.delete') }, remove);
   const askSignOut = () =>
     askFirst(
       { title: t('account.signOutTitle'), body: t('account.signOutBody'), action: t('account.signOut') },
@@ -50,6 +64,7 @@ function AccountMenu() {
         />
       )}
       <MenuRow icon="log-out-outline" title={t('account.signOut')} onPress={askSignOut} />
+      <MenuRow icon="trash-outline" tone="danger" title={t('account.delete')} onPress={askDelete} />
     </Menu>
   );
 }

@@ -36,3 +36,5 @@ export function signOut() {
   forgetSession();
   api.post('/auth/sign-out', {}, { headers }).catch(() => {});
 }
+
+export const deleteAccount = () => api.delete('/me').then(forgetSession);

@@ -59,6 +59,11 @@ function About({ beer }) {
             onPress: () => navigation.navigate('BeerReview', { id: beer.id }),
           },
           { icon: 'bookmark-outline', title: t('list.add'), onPress: useAddToList(beer) },
+          beer.productId && {
+            icon: 'cart-outline',
+            title: t('shop.buy'),
+            onPress: () => navigation.navigate('Product', { id: beer.productId }),
+          },
         ]}
       />
       {beer.description && <Text selectable>{beer.description}</Text>}

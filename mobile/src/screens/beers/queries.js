@@ -21,7 +21,7 @@ export const lookUpBarcode = (code) => api.get(`/barcodes/${code}`);
 
 export async function reviewBeer(id, review) {
   const { pointsEarned } = await api.post(`/beers/${id}/reviews`, review);
-  refresh(['beers'], ['me'], ['discover']);
+  refresh(['beers'], ['me'], ['discover'], ['tastings']);
   return pointsEarned;
 }
 

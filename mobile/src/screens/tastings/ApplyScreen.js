@@ -1,0 +1,32 @@
+import { application } from '@hopward/common/schemas/tasting';
+import { useTranslation } from 'react-i18next';
+import { Button, Page, Screen, TextField, toast } from '../../components/ui';
+import { useDraftGuard, useForm } from '../../hooks/useForm';
+import { AddressChoice, useAddressChoice } from '../addresses/AddressChoice';
+import { applyFor } from './queries';
+
+const schema = application.pick({ reason: true });
+
+export function ApplyScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const address = useAddressChoice();
+  const form = useForm({
+    schema,
+    initialValues: { reason: '' },
+    async save({ reason }) {
+      if (!address.value) return toast(t('address.needed'), 'danger');
+      await applyFor(route.params.id, { reason, addressId: address.value });
+      navigation.goBack();
+    },
+  });
+  useDraftGuard(form);
+
+  return (
+    <Screen title={t('tasting.apply')}>
+      <Page footer={<Button title={t('tasting.send')} busy={form.isSubmitting} onPress={form.submit} />}>
+        <TextField multiline label={t('tasting.reason')} hint={t('tasting.reasonHint')} {...form.field('reason')} />
+        <AddressChoice {...address} />
+      </Page>
+    </Screen>
+  );
+}
