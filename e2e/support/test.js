@@ -20,7 +20,7 @@ export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern
   async api({}, use) {
     const api = await startTestServer();
-    await use(Object.assign(api, { operator: await api.signIn({ nickname: 'Operator', isOperator: true }) }));
+    await use(api);
     await api.stop();
   },
 

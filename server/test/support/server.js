@@ -55,6 +55,7 @@ export async function startTestServer({ settings: overrides, ...replaced } = {})
     url: first.url,
     first,
     guest,
+    operator: await signIn({ nickname: 'Operator', isOperator: true }),
     signIn,
     addServer,
     stop,

@@ -1,9 +1,9 @@
 import { after } from 'node:test';
 import { startTestServer } from './server.js';
 
-/** A server, with an operator signed in, that lasts until the current test or file ends. */
+/** A server that lasts until the current test or file ends. */
 export async function serverFor(overrides, context = { after }) {
   const api = await startTestServer(overrides);
   context.after(api.stop);
-  return Object.assign(api, { operator: await api.signIn({ nickname: 'Operator', isOperator: true }) });
+  return api;
 }
