@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { openDatabase } from './db.js';
 import { repeatDueWork } from './dueWork.js';
 import { followVenues } from './features/nearby/followVenues.js';
+import { httpServerFor } from './lib/httpServer.js';
 import { createLog } from './lib/log.js';
 import { migrate } from './migrate.js';
 import { serveSockets } from './socket/index.js';
@@ -24,7 +24,7 @@ export async function startServer(handedIn) {
   await handedIn.prepare?.(parts);
   await parts.currentVenues();
 
-  const server = createServer(createApp(parts));
+  const server = httpServerFor(createApp(parts));
   // Longer than a proxy's usual 60 s, so it never reuses a connection that is being closed.
   server.keepAliveTimeout = 65_000;
   const stopSockets = await serveSockets(server, parts);

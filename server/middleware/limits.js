@@ -1,4 +1,4 @@
-import { rateLimit } from 'express-rate-limit';
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { Refusal } from '../lib/refusal.js';
 
 export const tooManyRequests = () =>
@@ -9,8 +9,10 @@ export const limitPerAddress = (settings, share = 1) =>
   rateLimit({
     windowMs: 60_000,
     limit: Math.ceil(settings.REQUESTS_PER_MINUTE * share),
+    // An IPv4 address arrives dressed as IPv6, which is slow to parse.
+    keyGenerator: (req) => ipKeyGenerator(String(req.ip).replace(/^::ffff:(?=\d+\.)/, '')),
     legacyHeaders: false,
-    validate: { xForwardedForHeader: false, forwardedHeader: false },
+
     handler(req, res, next) {
       res.set('Retry-After', '60');
       next(tooManyRequests());

@@ -1,3 +1,5 @@
+create extension if not exists pg_trgm;
+
 create table users (
   id uuid primary key default gen_random_uuid(),
   nickname text not null check (char_length(nickname) between 2 and 20),
@@ -16,6 +18,7 @@ create table users (
   created_at timestamptz(3) not null default now()
 );
 create index on users (created_at, id);
+create index on users using gin (nickname gin_trgm_ops, email gin_trgm_ops);
 
 -- One row per e-mail or phone number, which is stored as a keyed hash.
 create table sign_in_codes (

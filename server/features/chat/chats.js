@@ -4,8 +4,8 @@ import { authorOf } from '../accounts/users.js';
 import { checkNotBlocked } from '../people/blocks.js';
 import { checkSomeoneElse } from '../people/people.js';
 
-const UNREAD =
-  '(select count(*) from (select from messages where chat_id = m.chat_id and seq > m.read_seq and user_id <> m.user_id order by seq limit 100) capped)';
+const UNREAD = `(select count(*) from messages
+  where chat_id = m.chat_id and seq > greatest(m.read_seq, last.seq - 100) and seq <= last.seq and user_id <> m.user_id)`;
 
 /** A chat as one of its two members sees it. For anyone else there is no such chat. */
 export const readChat = async (db, id, userId) =>
@@ -37,7 +37,7 @@ export const chatsOf = (db, userId, page) =>
     db,
     {
       sql: `select m.chat_id as id, ${authorOf('m.other_id')} as other, ${UNREAD} as unread, last.text as last_text, last.created_at as last_at
-            from chat_members m, lateral (select text, created_at from messages where chat_id = m.chat_id order by seq desc limit 1) last
+            from chat_members m, lateral (select seq, text, created_at from messages where chat_id = m.chat_id order by seq desc limit 1) last
             where m.user_id = $1`,
       values: [userId],
       keys: { last_at: 'timestamptz', id: 'uuid' },

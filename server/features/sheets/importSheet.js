@@ -7,7 +7,7 @@ const BATCH = 2000;
 /**
  * Imports a file of one kind of record, all or nothing, and gives the report.
  *
- * `kind` is `{ columns, required, schema, plan, add, update, tables }`. `plan(tx, rows, { fields, refuse })` sorts the rows that
+ * `kind` is `{ columns, required, schema, plan, add, update, tables }`. `plan(tx, rows, { fields, refuse, dryRun })` sorts the rows that
  * passed the schema into `{ additions, updates, notes }`, and the other two write a batch of each.
  */
 export async function importSheet(db, file, kind, { dryRun = false, skipInvalid = false, onProgress = () => {} }) {
@@ -33,7 +33,11 @@ export async function importSheet(db, file, kind, { dryRun = false, skipInvalid 
   });
 
   return db.transaction(async (tx) => {
-    const { additions, updates, notes } = await kind.plan(tx, rows, { fields: Object.keys(sheet.headings), refuse });
+    const { additions, updates, notes } = await kind.plan(tx, rows, {
+      fields: Object.keys(sheet.headings),
+      refuse,
+      dryRun,
+    });
     const refused = new Set(problems.map(({ line }) => line)).size;
     const accepted = refused === 0 || (skipInvalid && refused < sheet.rows.length);
     if (accepted && !dryRun) {

@@ -40,8 +40,8 @@ function unknownCities(rows) {
 }
 
 /** Matches each row to a venue by id, or else by the same name at the same spot. */
-export async function planVenues(tx, rows, { fields, refuse }) {
-  await lockVenues(tx);
+export async function planVenues(tx, rows, { fields, refuse, dryRun }) {
+  if (!dryRun) await lockVenues(tx);
   const venues = await tx.rows(
     `select id, external_id, name, name_en, type, address, city, phone, lat, lng, hours_text
        ${fields.includes('hours') ? '' : ', hours'}

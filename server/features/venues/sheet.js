@@ -25,21 +25,38 @@ const typeOf = bySynonym({
   shop: 'shop, beer shop, bottle shop, store, 啤酒商店, 商店, 瓶子店, 啤酒店',
 });
 
-const row = z.preprocess(
-  (cells) => ({
-    ...cells,
-    type: typeOf(cells.type) ?? cells.type,
-    lat: withDecimalPoint(cells.lat),
-    lng: withDecimalPoint(cells.lng),
-  }),
-  venueFacts.safeExtend({ externalId: optional(text({ max: 100 })) }),
-);
+/** A sheet repeats a few spellings of hours over many rows, so each is read once. */
+function remembering(schema) {
+  const results = new Map();
+  return z
+    .unknown()
+    .optional()
+    .transform((cell, context) => {
+      if (!results.has(cell)) results.set(cell, schema.safeParse(cell));
+      const { data, error } = results.get(cell);
+      if (error) context.issues.push(...error.issues);
+      return data;
+    });
+}
+
+const asTyped = (cells) => ({
+  ...cells,
+  type: typeOf(cells.type) ?? cells.type,
+  lat: withDecimalPoint(cells.lat),
+  lng: withDecimalPoint(cells.lng),
+});
+
+const rowSchema = () =>
+  z.preprocess(
+    asTyped,
+    venueFacts.safeExtend({ externalId: optional(text({ max: 100 })), hours: remembering(venueFacts.shape.hours) }),
+  );
 
 /** What `importSheet` needs for a file of venues whose positions are in `datum`. */
 export const venueSheet = (datum) => ({
   columns: COLUMNS,
   required: ['name', 'type', 'city', 'lat', 'lng'],
-  schema: row.transform((facts) => storedFacts(facts, datum)),
+  schema: rowSchema().transform((facts) => storedFacts(facts, datum)),
   plan: planVenues,
   add: addVenues,
   update: updateVenues,

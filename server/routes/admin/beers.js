@@ -2,7 +2,6 @@ import { beerForm, breweryForm } from '@hopward/common/schemas/beer';
 import { z } from 'zod';
 import { readBrewery, saveBrewery, searchBreweries } from '../../features/beers/breweries.js';
 import { listBeers, readBeerAsOperator, saveBeer } from '../../features/beers/catalogue.js';
-import { beerSheet } from '../../features/beers/sheet.js';
 import { searchQuery } from '../../lib/paging.js';
 import { valid } from '../../lib/refusal.js';
 import { createRouter, editable } from '../../lib/router.js';
@@ -13,10 +12,7 @@ const verdict = z.object({ status: z.enum(['active', 'rejected']) });
 export function beerRoutes({ db }) {
   const router = createRouter();
 
-  router.post(
-    '/beers/import',
-    sheetUpload(db, () => beerSheet),
-  );
+  router.post('/beers/import', sheetUpload(db, 'importBeers'));
 
   editable(router, '/beers', db, {
     schema: beerForm,

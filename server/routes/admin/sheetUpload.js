@@ -1,22 +1,24 @@
 import { flag } from '@hopward/common/fields';
 import { SHEET_ENCODINGS, SHEET_LIMITS } from '@hopward/common/sheets';
 import { z } from 'zod';
-import { importSheet } from '../../features/sheets/importSheet.js';
+import { runSheetJob } from '../../features/sheets/runSheetJob.js';
 import { valid } from '../../lib/refusal.js';
 import { receiveFile } from '../../middleware/upload.js';
 
-const options = z.object({
-  encoding: z.enum(SHEET_ENCODINGS).default('utf-8'),
-  dryRun: flag.default(false),
-  skipInvalid: flag.default(false),
-});
-
-/** The handlers of an import route. `kindFor(body)` gives what `importSheet` takes. */
-export const sheetUpload = (db, kindFor) => [
-  receiveFile(SHEET_LIMITS.bytes),
-  async (req, res) => {
-    const { encoding, ...how } = valid(options, req.body);
-    const file = { name: req.file.originalname, bytes: req.file.buffer, encoding };
-    res.json(await importSheet(db, file, kindFor(req.body), how));
-  },
-];
+/** The handlers of an import route. `fields` are the schemas of the options that only this `job` has. */
+export function sheetUpload(db, job, fields) {
+  const schema = z.object({
+    encoding: z.enum(SHEET_ENCODINGS).default('utf-8'),
+    dryRun: flag.default(false),
+    skipInvalid: flag.default(false),
+    ...fields,
+  });
+  return [
+    receiveFile(SHEET_LIMITS.bytes),
+    async (req, res) => {
+      const { encoding, ...options } = valid(schema, req.body);
+      const file = { name: req.file.originalname, bytes: req.file.buffer, encoding };
+      res.json(await runSheetJob(db, job, { file, ...options }));
+    },
+  ];
+}

@@ -1,25 +1,21 @@
 import { DATUMS } from '@hopward/common/datum';
 import { venueForm } from '@hopward/common/schemas/venue';
 import { z } from 'zod';
-import { exportVenues, venueSheet } from '../../features/venues/sheet.js';
+import { runSheetJob } from '../../features/sheets/runSheetJob.js';
 import { readVenueAsOperator, saveVenue, searchVenues, setRetired } from '../../features/venues/venues.js';
 import { valid } from '../../lib/refusal.js';
 import { createRouter, editable } from '../../lib/router.js';
 import { sheetUpload } from './sheetUpload.js';
 
-const statedDatum = z.object({ datum: z.enum(DATUMS) });
 const retirement = z.object({ retired: z.boolean() });
 
 export function venueRoutes({ db }) {
   const router = createRouter();
 
-  router.post(
-    '/venues/import',
-    sheetUpload(db, (body) => venueSheet(valid(statedDatum, body).datum)),
-  );
+  router.post('/venues/import', sheetUpload(db, 'importVenues', { datum: z.enum(DATUMS) }));
 
   router.get('/venues/export', async (req, res) => {
-    const workbook = await exportVenues(db);
+    const workbook = await runSheetJob(db, 'exportVenues');
     res.attachment('hopward-venues-wgs84.xlsx').send(workbook);
   });
 
