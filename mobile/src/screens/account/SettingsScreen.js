@@ -72,17 +72,17 @@ function AccountMenu() {
 export function SettingsScreen() {
   const { t } = useTranslation();
   const preferences = usePreferences();
-  const choice = (name) => ({
-    label: t(`account.${name}.title`),
-    titleOf: (option) => t(`account.${name}.${option}`),
+  const choice = (name, words) => ({
+    label: t(`${words}.title`),
+    titleOf: (option) => t(`${words}.${option}`),
     value: preferences[name],
     onChange: (value) => usePreferences.setState({ [name]: value }),
   });
   return (
     <Screen title={t('account.settings')}>
       <Page>
-        <ChoiceField options={['system', 'zh', 'en']} {...choice('language')} />
-        <ChoiceField options={['system', 'light', 'dark']} {...choice('appearance')} />
+        <ChoiceField options={['system', 'zh', 'en']} {...choice('language', 'account.language')} />
+        <ChoiceField options={['system', 'light', 'dark']} {...choice('appearance', 'account.appearance')} />
         <Menu>
           <MapsAppRow />
         </Menu>
