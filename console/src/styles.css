@@ -285,7 +285,8 @@ textarea {
   border-color: var(--danger);
 }
 .row input[type='search'] {
-  width: 320px;
+  flex: 1 1 160px;
+  max-width: 320px;
 }
 ::placeholder {
   color: var(--soft);

@@ -4,7 +4,7 @@ import { persist } from 'zustand/middleware';
 /** How each stand-in can behave. The first is the default. */
 export const SWITCHES = {
   location: {
-    browser: "This browser's if allowed, else Shanghai",
+    browser: 'Browser, or Shanghai',
     shanghai: 'Standing in Shanghai',
     denied: 'Permission denied',
     off: 'Switched off',

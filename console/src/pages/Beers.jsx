@@ -59,7 +59,7 @@ export const Beers = () => (
         ...NAMES,
         Style: (beer) => beer.style,
         ABV: (beer) => beer.abv !== null && `${beer.abv}%`,
-        Score: (beer) => beer.avgOverall && `${beer.avgOverall.toFixed(1)} (${beer.reviewCount})`,
+        Score: (beer) => beer.avgOverall && `${beer.avgOverall.toFixed(1)}\u00a0(${beer.reviewCount})`,
       }}
     />
   </Page>

@@ -36,12 +36,7 @@ const LEDGER = {
 
 export const People = () => (
   <Page title="People">
-    <Table
-      path="/admin/users"
-      columns={COLUMNS}
-      search="Nickname, e-mail or whole phone number"
-      empty="Nobody has signed in yet."
-    />
+    <Table path="/admin/users" columns={COLUMNS} search="Nickname, e-mail or phone" empty="Nobody has signed in yet." />
   </Page>
 );
 

@@ -25,7 +25,7 @@ const COLUMNS = {
   Type: (venue) => TYPES[venue.type],
   Address: (venue) => [venue.city, venue.address].filter(Boolean).join(' '),
   Hours: (venue) => venue.hoursText ?? <small>Unknown</small>,
-  Score: (venue) => venue.score && `${venue.score.toFixed(1)} (${venue.reviewCount})`,
+  Score: (venue) => venue.score && `${venue.score.toFixed(1)}\u00a0(${venue.reviewCount})`,
 };
 
 export const Venues = () => (

@@ -16,7 +16,10 @@ function ring(origin, km, units, isLimit) {
     return [lng, lat];
   });
   const label = km < 1 ? `${km * 1000} ${units.m}` : `${km} ${units.km}`;
-  return { type: 'Feature', properties: { label, isLimit }, geometry: { type: 'LineString', coordinates } };
+  return [
+    { type: 'Feature', properties: { isLimit }, geometry: { type: 'LineString', coordinates } },
+    { type: 'Feature', properties: { label, km }, geometry: { type: 'Point', coordinates: coordinates[0] } },
+  ];
 }
 
 /** The streets, the radius ring and the venues' names. The pins themselves are buttons: see useMarkers.js. */
@@ -34,14 +37,14 @@ export function mapStyle({ origin, radius, units, pins, ...streets }) {
       ...sources,
       rings: {
         type: 'geojson',
-        data: collection([...guides, radius].map((km) => ring(origin, km, units, km === radius))),
+        data: collection([...guides, radius].flatMap((km) => ring(origin, km, units, km === radius))),
       },
       venues: {
         type: 'geojson',
         data: collection(pins),
         maxzoom: MAX_ZOOM + 1,
         cluster: true,
-        clusterRadius: 48,
+        clusterRadius: 40,
         clusterMaxZoom: MAX_ZOOM,
         clusterProperties: { closed: ['+', ['case', ['==', ['get', 'state'], 'closed'], 1, 0]] },
       },
@@ -52,6 +55,7 @@ export function mapStyle({ origin, radius, units, pins, ...streets }) {
         id: 'rings',
         type: 'line',
         source: 'rings',
+        filter: ['has', 'isLimit'],
         paint: {
           'line-color': ['case', ['get', 'isLimit'], palette.amber, palette.outline],
           'line-width': ['case', ['get', 'isLimit'], 2, 1],
@@ -62,9 +66,10 @@ export function mapStyle({ origin, radius, units, pins, ...streets }) {
         id: 'ring labels',
         type: 'symbol',
         source: 'rings',
+        filter: ['has', 'label'],
         layout: {
-          'symbol-placement': 'line',
-          'symbol-spacing': 420,
+          'symbol-sort-key': ['-', ['get', 'km']],
+          'text-padding': 8,
           'text-field': ['get', 'label'],
           'text-font': LABEL_FONT,
           'text-size': 12,

@@ -14,6 +14,7 @@
 }
 
 .venue-map .pin {
+  z-index: 1;
   display: grid;
   place-items: center;
   width: 44px;
@@ -82,16 +83,26 @@
   box-shadow: 0 0 0 2px var(--text);
 }
 
+/* The halo is wider than a pin, so it still shows when one covers the dot. */
+.venue-map .you::before {
+  content: '';
+  position: absolute;
+  top: -25px;
+  left: -25px;
+  width: 64px;
+  height: 64px;
+  border-radius: 50%;
+  background: var(--you);
+  opacity: 0.2;
+}
+
 .venue-map .you {
-  z-index: 1;
   width: 14px;
   height: 14px;
   border: 3px solid var(--card);
   border-radius: 50%;
   background: var(--you);
-  box-shadow:
-    0 0 0 1px var(--you),
-    0 0 14px var(--you);
+  box-shadow: 0 0 0 1px var(--you);
   pointer-events: none;
 }
 
@@ -102,11 +113,10 @@
 .venue-map .maplibregl-ctrl-scale {
   border-color: var(--soft);
   border-width: 0 1px 1px;
-  background: none;
+  background: var(--land);
   color: var(--text);
   font-size: 12px;
   white-space: nowrap;
-  text-shadow: 0 0 3px var(--land);
 }
 
 .venue-map .credit {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -26,9 +26,9 @@ export function Overlays() {
       <Modal
         isVisible={open}
         aria-label={title}
-        onBackdropPress={closeSheet}
+        customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={styles.backdrop} />}
         onBackButtonPress={closeSheet}
-        backdropOpacity={0.5}
+        backdropOpacity={0.6}
         animationInTiming={220}
         animationOutTiming={160}
         backdropTransitionOutTiming={1}
@@ -62,6 +62,7 @@ export function Overlays() {
 
 const useStyles = themed((colours) => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colours.shade },
   stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,

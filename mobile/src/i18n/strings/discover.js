@@ -6,7 +6,7 @@ export const discover = {
   nothingYetBody: ['Meanwhile, search for a beer or scan one.', '先去搜索或扫一款酒吧。'],
   dailyCheckIn: ['Daily check-in', '每日签到'],
   checkInBody: ['5 to 10 points a day', '每天可得 5 到 10 积分'],
-  streak: ['{{days}}-day streak', '已连续签到 {{days}} 天'],
+  streak: ['{{days}}-day streak', '连签 {{days}} 天'],
   checkIn: ['Check in', '签到'],
   checkedIn: ['Checked in. You earned {{earned}} points.', '签到成功，获得 {{earned}} 积分。'],
 };

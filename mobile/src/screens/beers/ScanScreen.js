@@ -78,7 +78,14 @@ export function ScanScreen({ navigation }) {
 }
 
 const useStyles = themed((colours) => ({
-  viewfinder: { height: 280, borderRadius: RADIUS.large, overflow: 'hidden', backgroundColor: colours.shade },
+  viewfinder: {
+    height: 280,
+    borderWidth: 1,
+    borderColor: colours.edge,
+    borderRadius: RADIUS.large,
+    overflow: 'hidden',
+    backgroundColor: colours.shade,
+  },
   guide: {
     position: 'absolute',
     top: 56,

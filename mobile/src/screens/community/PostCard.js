@@ -42,7 +42,7 @@ export function PostCard({ post }) {
             <Tag kind={joinedCount < capacity ? 'hop' : 'plain'} title={t('post.joined', { joinedCount, capacity })} />
           )}
           {post.likes > 0 && <Tag title={t('post.likes', { count: post.likes })} />}
-          <Tag title={t('post.comments', { count: post.commentCount })} />
+          {post.commentCount > 0 && <Tag title={t('post.comments', { count: post.commentCount })} />}
         </Row>
       </Tappable>
     </Card>
