@@ -119,6 +119,7 @@ test('the native config declares each maps app, and asks for no more than the ap
     'Camera',
     'Contacts',
     'LocationWhenInUse',
+    'Motion',
     'PhotoLibrary',
   ]);
   const asked = manifest['uses-permission']

@@ -55,7 +55,8 @@ module.exports = {
         locationWhenInUsePermission: 'Hopward uses your location to find the nearest places that are still open.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown, but the App Store refuses a build that links Core Motion without it.
+        motionUsagePermission: 'Hopward does not read motion data. Its location library refers to it.',
       },
     ],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],

@@ -64,7 +64,7 @@ test.each(Object.entries({ ...TABS, ...SCREENS }))('%s opens from its link', asy
 
 test('the age gate comes first, and a refusal of location leads to the city picker', async () => {
   usePreferences.setState({ ofAge: false });
-  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'denied' });
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: false });
   openApp('map');
   await press("Yes, I'm 18 or older");
   await press(/^Chengdu/);

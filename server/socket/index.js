@@ -76,6 +76,8 @@ export async function serveSockets(server, parts) {
       if (silent.has(socket)) socket.terminate();
       silent.add(socket);
       socket.ping();
+      // An app cannot see pings.
+      send(socket, { type: 'heartbeat' });
     }
   }, PING_MS);
 

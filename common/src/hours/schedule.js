@@ -19,7 +19,8 @@ export const weekdayOf = (day) => (((day + 3) % 7) + 7) % 7;
 export function periodsOn(hours, day) {
   if (hours.dates) {
     const date = new Date(day * 86_400_000).toISOString().slice(0, 10);
-    const exception = hours.dates.findLast(({ from, to }) => from <= date && date <= to);
+    // Not findLast: this also runs in the map's WebView, which may be years old.
+    const exception = hours.dates.filter(({ from, to }) => from <= date && date <= to).pop();
     if (exception) return exception.periods;
   }
   return hours.week[weekdayOf(day)];

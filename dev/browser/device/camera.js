@@ -7,8 +7,11 @@ const CANS = {
   'an unknown beer': '6971234500021',
 };
 
+const isAllowed = async () => useSwitches.getState().camera === 'allowed';
+
 export const camera = {
-  askPermission: async () => useSwitches.getState().camera === 'allowed',
+  isAllowed,
+  askPermission: isAllowed,
   Scanner: ({ onCode }) => (
     <div className="scanner">
       {Object.entries(CANS).map(([can, code]) => (

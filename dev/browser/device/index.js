@@ -38,6 +38,7 @@ export const device = {
   camera,
   connectivity,
   contacts,
+  haptics: { tick() {} },
   links,
   location,
   MomentPicker,

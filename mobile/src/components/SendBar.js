@@ -2,6 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { useDraftGuard, useForm } from '../hooks/useForm';
 import { Field, Footer, IconButton, Input, Row } from './ui';
 
+const LETTERS_PER_ROW = 22;
+
+/** Up to four. A Chinese character is as wide as two letters. */
+function rowsFor(text) {
+  const widths = text.split('\n').map((line) => line.replace(/[^ -~]/g, '..').length);
+  return Math.min(
+    4,
+    widths.reduce((rows, width) => rows + 1 + Math.floor(width / LETTERS_PER_ROW), 0),
+  );
+}
+
 /** The box under comments or a chat. Its text is cleared only once `onSend` has succeeded. */
 export function SendBar({ label, schema, onSend, leading }) {
   const { t } = useTranslation();
@@ -21,13 +32,7 @@ export function SendBar({ label, schema, onSend, leading }) {
       <Row style={{ alignItems: 'flex-end' }}>
         {leading}
         <Field fill error={field.error}>
-          <Input
-            multiline
-            rows={Math.min(4, 1 + Math.floor(field.value.length / 24))}
-            label={label}
-            placeholder={label}
-            {...field}
-          />
+          <Input multiline rows={rowsFor(field.value)} label={label} placeholder={label} {...field} />
         </Field>
         <IconButton
           filled

@@ -3,8 +3,14 @@ import { addEventListener, configure } from '@react-native-community/netinfo';
 export const connectivity = {
   /** Tells `listener` whether the phone is online, now and at each change. Gives the function that stops it. */
   watch(reachabilityUrl, listener) {
-    // NetInfo's own probe is a Google host, which China blocks. Any answer from our server proves a connection.
-    configure({ reachabilityUrl, reachabilityTest: async () => true, useNativeReachability: false });
+    // Any answer from our server proves a connection. NetInfo would not always pass that on: it also reports Android's
+    // own verdict, which depends on reaching Google.
+    async function reachabilityTest() {
+      listener(true);
+      return true;
+    }
+    // NetInfo's default probe is a Google host too, which China blocks.
+    configure({ reachabilityUrl, reachabilityTest, useNativeReachability: false });
     return addEventListener((state) => listener(state.isConnected !== false && state.isInternetReachable !== false));
   },
 };

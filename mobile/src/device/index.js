@@ -2,6 +2,7 @@ import { backButton } from './backButton';
 import { camera } from './camera';
 import { connectivity } from './connectivity';
 import { contacts } from './contacts';
+import { haptics } from './haptics';
 import { links } from './links';
 import { location } from './location';
 import { MomentPicker } from './MomentPicker';
@@ -14,6 +15,7 @@ export const device = {
   camera,
   connectivity,
   contacts,
+  haptics,
   links,
   location,
   MomentPicker,

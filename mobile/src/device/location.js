@@ -4,20 +4,31 @@ import { Platform } from 'react-native';
 
 const positionOf = (fix) => fix && { lat: fix.coords.latitude, lng: fix.coords.longitude };
 
+// From cold, satellites can take this long.
+const SATELLITES_MS = 45_000;
+
 // expo-location asks Google Play services for positions, and most Android phones in China have none.
-function androidFix(options) {
+function androidFixes(options) {
   Geolocation.setRNConfiguration({ locationProvider: 'android', skipPermissionRequests: true });
-  const from = (enableHighAccuracy) =>
-    new Promise((resolve, reject) =>
-      Geolocation.getCurrentPosition(resolve, reject, { ...options, enableHighAccuracy }),
-    );
-  // Satellites fail indoors and the network provider is missing on some phones, so the first to answer wins.
-  return Promise.any([from(true), from(false)]);
+  return [true, false].map(
+    (enableHighAccuracy) =>
+      new Promise((resolve, reject) =>
+        Geolocation.getCurrentPosition(resolve, reject, { ...options, enableHighAccuracy }),
+      ),
+  );
 }
 
+// Satellites fail indoors and the network provider is missing on some phones, so the first to answer wins.
 const android = {
-  recent: (maxAgeMs) => androidFix({ maximumAge: maxAgeMs, timeout: 200 }),
-  fresh: (timeoutMs) => androidFix({ maximumAge: 5000, timeout: timeoutMs }),
+  recent: (maxAgeMs) => Promise.any(androidFixes({ maximumAge: maxAgeMs, timeout: 200 })),
+  fresh(onPrecise) {
+    const [satellites, network] = androidFixes({ maximumAge: 5000, timeout: SATELLITES_MS });
+    satellites.then(
+      (fix) => onPrecise(positionOf(fix)),
+      () => {},
+    );
+    return Promise.any([satellites, network]);
+  },
 };
 
 const ios = {
@@ -29,10 +40,15 @@ const fixes = Platform.OS === 'android' ? android : ios;
 
 /** Positions are WGS-84. A permission is `granted`, `denied` or `undetermined`. */
 export const location = {
-  permission: async () => (await Location.getForegroundPermissionsAsync()).status,
+  async permission() {
+    const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    // Android reports an expired "Only this time" as denied.
+    return status === 'denied' && canAskAgain ? 'undetermined' : status;
+  },
   askPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
   isSwitchedOn: () => Location.hasServicesEnabledAsync(),
   /** The last position the phone knew, or null. */
   recent: (maxAgeMs) => fixes.recent(maxAgeMs).then(positionOf, () => null),
-  fresh: (timeoutMs) => fixes.fresh(timeoutMs).then(positionOf),
+  /** The first position to be had. `onPrecise` may be given a better one, before that or long after. */
+  fresh: (onPrecise) => fixes.fresh(onPrecise).then(positionOf),
 };

@@ -1,6 +1,9 @@
 const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 30_000;
 
+// A socket can die without closing. The server sends a frame every 25 s, so a longer silence is the sign.
+const SILENCE_MS = 35_000;
+
 /** A WebSocket of JSON frames that connects again, with backoff, until it is closed. `restart` drops it on purpose. */
 export function keepConnected(url, { onOpen, onFrame }) {
   let socket, timer;
@@ -18,13 +21,22 @@ export function keepConnected(url, { onOpen, onFrame }) {
     timer = setTimeout(connect, Math.min(LAST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++) * (0.5 + Math.random() / 2));
   }
 
+  function expectFrame() {
+    clearTimeout(timer);
+    timer = setTimeout(restart, SILENCE_MS);
+  }
+
   function connect() {
     socket = new WebSocket(url);
+    expectFrame();
     socket.onopen = () => {
       failures = 0;
       onOpen();
     };
-    socket.onmessage = ({ data }) => onFrame(JSON.parse(data));
+    socket.onmessage = ({ data }) => {
+      expectFrame();
+      onFrame(JSON.parse(data));
+    };
     socket.onclose = restart;
   }
 

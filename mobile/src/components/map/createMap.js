@@ -6,8 +6,9 @@ export const MAX_ZOOM = 18;
 
 maplibre.setWorkerUrl(URL.createObjectURL(new Blob([worker], { type: 'text/javascript' })));
 
-/** A north-up map with a scale bar. Throws where there is no WebGL. */
+/** A north-up map with a scale bar. Throws where it cannot be drawn. */
 export function createMap(container, { center, zoom }, title) {
+  if (!Object.hasOwn) throw new Error('This WebView is too old for MapLibre');
   const map = new maplibre.Map({
     container,
     center,

@@ -14,7 +14,7 @@ export const Field = ({ label, error, hint, fill, children }) => (
     {label && <Text type="label">{label}</Text>}
     {children}
     {Boolean(error ?? hint) && (
-      <Text type="note" tone={error ? 'danger' : 'soft'} aria-live="polite">
+      <Text type="note" tone={error ? 'danger' : 'soft'} accessibilityLiveRegion="polite">
         {error ?? hint}
       </Text>
     )}
@@ -49,7 +49,8 @@ export function TextField({ hint, fill, ...input }) {
   const styles = useStyles();
   return (
     <Field label={input.label} error={input.error} hint={hint} fill={fill}>
-      <Input style={input.multiline && styles.tall} {...input} />
+      {/* iOS brings a tall field above the keyboard only if it does not scroll by itself. */}
+      <Input scrollEnabled={input.multiline ? false : undefined} style={input.multiline && styles.tall} {...input} />
     </Field>
   );
 }

@@ -35,7 +35,8 @@ export function List({ items, render, header, empty, footer, keyOf = (item) => i
 function NextPage({ query }) {
   const { t } = useTranslation();
   const colours = useColours();
-  if (query.isFetchingNextPage) return <ActivityIndicator aria-label={t('kit.loading')} color={colours.amber} />;
+  if (query.isFetchingNextPage)
+    return <ActivityIndicator accessibilityLabel={t('kit.loading')} color={colours.amber} />;
   return (
     query.isFetchNextPageError && <Button kind="quiet" title={t('kit.moreFailed')} onPress={query.fetchNextPage} />
   );

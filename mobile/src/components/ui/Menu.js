@@ -87,7 +87,7 @@ export function SwitchRow({ value, onChange, ...row }) {
   const trackColor = { true: colours.amber, false: colours.outline };
   const control = (
     <Switch
-      aria-label={row.title}
+      accessibilityLabel={row.title}
       value={value}
       onValueChange={onChange}
       trackColor={trackColor}

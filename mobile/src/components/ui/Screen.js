@@ -14,9 +14,15 @@ export function Screen({ title, actions, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isTab = useIsInTabs();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // The keyboard covers the home bar, so the room kept for that can slide under it.
+  const underKeyboard = Math.max(0, bottom - 10);
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-underKeyboard}
+      style={[styles.screen, { paddingTop: top }]}
+    >
       <Row gap={2} style={[styles.header, isTab && styles.tabHeader]}>
         {!isTab && <IconButton icon="chevron-back" label={t('kit.back')} onPress={navigation.goBack} />}
         <Text type={isTab ? 'title' : 'heading'} role="heading" lines={1} fill>

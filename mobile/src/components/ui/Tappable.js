@@ -1,18 +1,18 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState } from 'react';
 import { Animated, Pressable } from 'react-native';
+import { useDevice } from '../../hooks/useDevice';
 
 const SpringingPressable = Animated.createAnimatedComponent(Pressable);
 
 /** Everything that can be pressed. `gentle` suits something as wide as the screen. */
 export function Tappable({ onPress, label, role = 'button', disabled, gentle, style, ...rest }) {
+  const { haptics } = useDevice();
   const [scale] = useState(() => new Animated.Value(1));
   const springTo = (toValue) =>
     Animated.spring(scale, { toValue, stiffness: 500, damping: 26, useNativeDriver: true }).start();
 
   function press() {
-    // A phone with no motor still gets its press.
-    impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
+    haptics.tick();
     onPress();
   }
 

@@ -21,7 +21,7 @@ export function AgeGate() {
             {t('account.tagline')}
           </Text>
         </Column>
-        <Text type="heading" centred aria-live="polite">
+        <Text type="heading" centred accessibilityLiveRegion="polite">
           {t(underAge ? 'account.underAge' : 'account.ageQuestion')}
         </Text>
         <Column>

@@ -1,5 +1,6 @@
 import { readBarcode } from '@hopward/common/barcode';
 import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,6 +22,7 @@ export function ScanScreen({ navigation }) {
 
   useEffect(() => {
     camera.askPermission().then(setAllowed);
+    return focusManager.subscribe((focused) => focused && camera.isAllowed().then(setAllowed));
   }, [camera]);
 
   const [lookUp, busy] = useWrite(

@@ -22,7 +22,7 @@ function transmit(messages) {
   messages.forEach(({ id, chatId, text, imageUrl }) =>
     line?.send({ type: 'message.send', id, chatId, text, imageUrl }),
   );
-  // A socket can die without closing. Silence after sending is the only sign.
+  // Whatever is not acknowledged in time is sent again on a new socket.
   clearTimeout(overdue);
   if (messages.length > 0) overdue = setTimeout(() => waiting().length > 0 && line?.restart(), ACK_WITHIN_MS);
 }
@@ -36,6 +36,7 @@ export function sendMessage(content) {
 }
 
 function onFrame({ type, ...frame }) {
+  if (type === 'heartbeat') return;
   if (type === 'error') {
     if (isPassing(frame)) return;
     return setState(({ unsent }) => ({

@@ -26,11 +26,14 @@ export function MapPane({ search, nearby, selected, onPan, ...rest }) {
   const { t, i18n } = useTranslation();
   const streets = useQuery(streetsQuery);
   const camera = useRef(null);
+  // A WebView whose renderer Android has killed cannot be reloaded, only replaced.
+  const [life, setLife] = useState(0);
   const table = (key) => t(key, { returnObjects: true });
 
   return (
     <VenueMap
-      dom={WEB_VIEW}
+      key={life}
+      dom={{ ...WEB_VIEW, onRenderProcessGone: () => setLife(life + 1) }}
       scheme={useScheme()}
       language={i18n.language}
       words={{ ...table('map.canvas'), types: table('venue.types'), units: table('venue.units') }}

@@ -31,7 +31,7 @@ export function Summary({ nearby: { total, trouble, venues, retry }, onPickCity 
             <Text type="figure" lines={1}>
               {place}
             </Text>
-            <Text type="note" tone="soft" aria-live="polite">
+            <Text type="note" tone="soft" accessibilityLiveRegion="polite">
               {line}
             </Text>
           </Column>

@@ -32,18 +32,25 @@ export function useLocating(onFailure) {
   async function find(permission, found) {
     if (permission !== 'granted') return 'denied';
     if (!(await location.isSwitchedOn())) return 'off';
-    const fresh = orNullAfter(FIX_WITHIN_MS, location.fresh(FIX_WITHIN_MS));
+    let precise;
+    const fresh = orNullAfter(
+      FIX_WITHIN_MS,
+      location.fresh((fix) => refine((precise = fix))),
+    );
     const first = (await orNullAfter(1000, location.recent(RECENT_MS))) ?? (await fresh);
     if (!first) return 'slow';
-    found(first);
-    fresh.then((better) => better && refine(better));
+    found(precise ?? first);
+    fresh.then((newer) => newer && refine(precise ?? newer));
   }
 
   async function centreOnUser(permission, report) {
     const attempt = ++attempts.current;
     const { origin } = useSearch.getState();
     // A city or an area chosen meanwhile wins over a position that comes late.
-    const stillWanted = () => attempt === attempts.current && useSearch.getState().origin === origin;
+    function stillWanted() {
+      const current = useSearch.getState().origin;
+      return attempt === attempts.current && (current === origin || current.kind === 'user');
+    }
     setStatus('searching');
     const failure = await find(permission, (user) => (stillWanted() ? searchAroundUser(user) : refine(user)));
     if (attempt === attempts.current) setStatus('idle');

@@ -16,7 +16,7 @@ export function Stepper({ product: { title: name, stock, limitPerUser }, value, 
         disabled={value === 1 && !removable}
         onPress={() => onChange(value - 1)}
       />
-      <Text type="figure" centred aria-live="polite" style={{ minWidth: 22 }}>
+      <Text type="figure" centred accessibilityLiveRegion="polite" style={{ minWidth: 22 }}>
         {value}
       </Text>
       <IconButton
