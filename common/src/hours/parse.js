@@ -20,6 +20,9 @@ const noDays = (phrase) => new HoursError(phrase.text, 'say which days this is f
 /** Pairs each `what` (periods, or off) with its `when`, which stands before it or, as in "Closed Mondays", after. */
 function pairPhrases(clause) {
   const daysFollow = clause[0].kind !== 'when' && clause.at(-1).kind === 'when';
+  // In "5pm-2am Wed-Sat, Sun closed" nothing marks where the days of one rule end and the next one's begin.
+  const between = !daysFollow && clause[0].kind === 'open' && clause[1]?.items;
+  if (between?.length > 1 && between[0].days?.length > 1) throw noDays(clause[0]);
   const rest = [...clause];
   const takeWhen = () => (rest[0]?.kind === 'when' ? rest.shift() : undefined);
   const pairs = [];
@@ -28,10 +31,10 @@ function pairPhrases(clause) {
     const what = rest.shift();
     if (!what || what.kind === 'when') throw new HoursError((when ?? what).text, 'it has no times', '缺少营业时段');
     if (!when && (daysFollow || what.kind === 'off')) when = takeWhen();
-    // "Closed Mon, Tue-Sun 5pm-2am": the second of the two belongs to the times after it.
+    // "Closed Mon, Tue-Sun 5pm-2am": the last of the days belong to the times after it.
     if (!daysFollow && when?.from > what.from && when.items.length > 1 && rest[0]?.kind === 'open') {
-      if (when.items.length > 2 || !(when.items[1].days?.length > 2)) throw noDays(rest[0]);
-      rest.unshift({ ...when, items: when.items.splice(1) });
+      if (!(when.items.at(-1).days?.length > 2) || /,.*,/.test(when.text)) throw noDays(rest[0]);
+      rest.unshift({ ...when, items: when.items.splice(-1) });
     }
     pairs.push({ when, what, afterComma: pairs.length > 0 });
   }
@@ -40,9 +43,10 @@ function pairPhrases(clause) {
 
 function readRules(text, dialect) {
   const rules = [];
-  for (const { when, what, afterComma } of splitClauses(splitPhrases(text, dialect === 'english')).flatMap(
-    pairPhrases,
-  )) {
+  const twelveHour =
+    /\d\s*[ap](\.?m)?\b|noon|night/i.test(text) || (dialect === 'english' && !/(1[3-9]|2\d):/.test(text));
+  const pairs = splitClauses(splitPhrases(text, { dialect, twelveHour })).flatMap(pairPhrases);
+  for (const { when, what, afterComma } of pairs) {
     const periods = what.items.flatMap((item) => item.periods ?? []);
     const previous = rules.at(-1);
     // After days off alone, as in "Closed Mondays; 5pm-12am", times are for the other days.
@@ -56,14 +60,15 @@ function readRules(text, dialect) {
     }
     const items = when?.items ?? [{ days: EVERY_DAY.filter((day) => !daysOff.includes(day)) }];
     const days = new Set(items.flatMap((item) => item.days ?? []));
-    if (items.some((item) => item.holidays) && days.size < 7) {
-      throw new HoursError(
-        when.text,
-        'give public holidays as dates, like 2027-10-01',
-        '节假日请写具体日期，如 2027-10-01',
-      );
-    }
-    rules.push({ days, dates: items.flatMap((item) => item.dates ?? []), periods, afterComma, named: Boolean(when) });
+    const holidays = items.some((item) => item.holidays) && days.size < 7 && when.text;
+    rules.push({
+      days,
+      dates: items.flatMap((item) => item.dates ?? []),
+      periods,
+      afterComma,
+      holidays,
+      named: Boolean(when),
+    });
   }
   return rules;
 }
@@ -86,10 +91,10 @@ function dialectOf(text) {
   return /mon|tue|wed|thu|fri|sat|sun|da(y|ily)|week|noon|night|\d\s*[ap]\.?m/i.test(text) ? 'english' : 'osm';
 }
 
-/** Reads hours in OpenStreetMap's syntax, English or Chinese. Blank gives null; anything unclear throws HoursError. */
+/** Reads hours in OpenStreetMap's syntax, English or Chinese. Unknown gives null; anything unclear throws HoursError. */
 export function parseHours(typed) {
   const text = typed.normalize('NFKC').trim();
-  if (!text) return null;
+  if (/^([-—/?]*|n\/a|unknown|暂无|未知|不详|无)$/i.test(text)) return null;
   const dialect = dialectOf(text);
   const rules = readRules(text, dialect);
   const periodsWhere = (applies) => settle(rules.filter(applies), dialect);
@@ -102,6 +107,17 @@ export function parseHours(typed) {
       to,
       periods: periodsWhere((rule) => rule.dates.some((other) => other.from === from && other.to === to)),
     }));
+
+  // Hopward has no calendar of public holidays, so it takes a rule for them only where that changes nothing.
+  const { holidays } =
+    rules.find((rule) => rule.holidays && week.some((periods) => `${periods}` !== `${joinPeriods(rule.periods)}`)) ??
+    {};
+  if (holidays)
+    throw new HoursError(
+      holidays,
+      'give public holidays as dates, like 2027-10-01',
+      '节假日请写具体日期，如 2027-10-01',
+    );
 
   // "Closed" alone is a venue that is shut for now. "Mo off" alone says nothing of the other days.
   const isShut = rules.length === 1 && !rules[0].named;

@@ -9,7 +9,7 @@ export class HoursError extends Error {
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTHS = 'jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec';
 const CHINESE_DAYS = { 一: 0, 二: 1, 三: 2, 四: 3, 五: 4, 六: 5, 日: 6, 天: 6, 七: 6 };
 
 function chineseNumber(word) {
@@ -19,7 +19,8 @@ function chineseNumber(word) {
   return units === undefined ? digit(tens) : (tens ? digit(tens) : 1) * 10 + (units ? digit(units) : 0);
 }
 
-function date(text, year, month, day) {
+function date(text, year, monthText, day) {
+  const month = Number(monthText) || MONTHS.split('|').indexOf(monthText) + 1;
   const iso = `${year}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
   if (!new Date(Date.UTC(year, month - 1, day)).toISOString().startsWith(iso)) {
     throw new HoursError(text, 'there is no such date', '没有这个日期');
@@ -29,22 +30,22 @@ function date(text, year, month, day) {
 
 const TIME = new RegExp(
   [
-    '(次日|翌日|隔日|隔天|第二天|次晨|次|next day)?\\s*',
+    '(?:(次日|翌日|明日|隔日|隔天|第二[天日]|次晨|次|next day)\\)?)?\\s*',
     '(凌晨|清晨|早晨|早上|上午|早|中午|下午|傍晚|晚上|晚间|晚|夜里|夜间|深夜|半夜|午夜)?\\s*',
     '(\\d{1,2}(?!\\d)|[零一二两兩三四五六七八九十]{1,3}(?=[点點时時]))',
     '(?:\\s*[:.]\\s*(\\d{2})(?::00)?(?!\\d)|[点點时時][钟整]?(?:(半)|(\\d{2})(?![点點时時:])分?)?)?',
-    '(?:\\s*([ap])\\.?m\\b\\.?|\\s*(noon|midnight))?',
-    '(\\s*\\((?:次日|翌日|凌晨|next day|\\+1天?)\\)|\\s*\\+1天?(?![\\d:])|\\s*next day)?',
+    '(?:\\s*([ap])(?:\\.?m)?\\b\\.?|\\s*(noon|midnight))?',
+    '(\\s*\\((?:次日|翌日|凌晨|next day|\\+1天?)\\)|\\s*\\+1天?(?![\\d:])|\\s*(?:next day|次日(?=[;,]|$)))?',
   ].join(''),
 );
 
-/** `half` is 0 before noon and 1 after; undefined when the words do not say. */
+/** `half` is 0 before noon, 1 after it and 2 past that evening's midnight; undefined when the words do not say. */
 function halfOfDay(chinese, english, hour) {
   if (english) return /^(p|noon)/.test(english) ? 1 : 0;
   if (!chinese) return undefined;
   if (chinese === '中午') return hour === 10 || hour === 11 ? 0 : 1;
   if (/下午|傍晚/.test(chinese)) return 1;
-  if (/晚|夜/.test(chinese)) return hour >= 5 && hour < 12 ? 1 : 0;
+  if (/晚|夜/.test(chinese)) return hour >= 5 && hour < 12 ? 1 : 2;
   return 0;
 }
 
@@ -62,25 +63,32 @@ function time([text, dayBefore, partOfDay, hourText, minutes, halfPast, chineseM
     saysHalf: half !== undefined,
     // "5" or "5:30" may be either half of the day; "05:30" and "17:30" are on the 24-hour clock.
     eitherHalf: twelveHour && half === undefined && !hourText.startsWith('0'),
-    bare: /^\d+$/.test(text.trim()),
-    nextDay: Boolean(dayBefore ?? dayAfter),
+    bare: minutes === undefined,
+    nextDay: half !== 2 && Boolean(dayBefore ?? dayAfter),
   };
 }
+
+/** A range whose end leaves out the year, or the month too. */
+const shortRange = (text, year, month, day, lastMonth, lastDay) => ({
+  kind: 'dates',
+  ends: [date(text, year, month, day), date(text, year, lastMonth ?? month, lastDay)],
+});
 
 const days = (...list) => ({ kind: 'days', days: list });
 
 const WORDS = [
   [/[^\S\n]+|[:()【】[\]]|\.(?!\d)/, () => null],
-  [/(\d{4})[-/.年](\d{1,2})[-/.月](\d{1,2})[日号]?/, (match) => date(...match)],
-  [
-    new RegExp(`(\\d{4}) (${MONTHS.join('|')}) (\\d{1,2})(?![\\d:])`),
-    ([text, year, month, day]) => date(text, year, MONTHS.indexOf(month) + 1, day),
-  ],
+  [/(\d{4})年(\d\d?)月(\d\d?)[日号]?\s*[-~至到]\s*(?:(\d\d?)月)?(\d\d?)[日号]/, (match) => shortRange(...match)],
+  [new RegExp(`(\\d{4}) (${MONTHS}) (\\d\\d)-(?:(${MONTHS}) )?(\\d\\d)(?![\\d:])`), (match) => shortRange(...match)],
+  [/(\d{4})[-/.年](\d\d?)[-/.月](\d\d?)[日号]?/, (match) => date(...match)],
+  [new RegExp(`(\\d{4}) (${MONTHS}) (\\d\\d?)(?![\\d:])`), (match) => date(...match)],
   [
     /24\s*[/x×*]\s*7|(全天\s*|7\s*[x×*]\s*)?24\s*(小[时時]|hours?\b|hrs?\b|h\b)|全天候?|all day/,
     () => ({ kind: 'allDay' }),
   ],
-  [/daily|every ?day|7 days( a week)?|每天|每日|天天|全年[无無]休|全年|全周/, () => days(...EVERY_DAY)],
+  [/全年[无無]休|含[节節]假日|[节節]假日(不休|[无無]休|照常)/, () => null],
+  [/(daily|every ?day),? except|除外/, () => ({ kind: 'off' })],
+  [/daily|every ?day|7 days( a week)?|每天|每日|天天|全年|全周/, () => days(...EVERY_DAY)],
   [/weekdays?|工作日|平日/, () => days(0, 1, 2, 3, 4)],
   [/weekends?|[周週]末|双休日/, () => days(5, 6)],
   [/每?(?:[周週]|星期|[礼禮]拜)([一二三四五六日天七])/, ([, day]) => days(CHINESE_DAYS[day])],
@@ -89,14 +97,18 @@ const WORDS = [
     ([word]) => days(['mo', 'tu', 'we', 'th', 'fr', 'sa', 'su'].indexOf(word.slice(0, 2))),
   ],
   [/ph\b|(public )?holidays?|(法定)?[节節]假日/, () => ({ kind: 'holidays' })],
-  [/off\b|closed?\b|休息日?|[店公]休日?|[闭閉]店|不[营營][业業]|暂停营业|[歇休停][业業]|休/, () => ({ kind: 'off' })],
+  // 休息日 before a time can also mean the weekend, so there it is no word.
+  [
+    /off\b|closed?\b|[店公]休日?|[闭閉][店馆]|不[营營][业業]|暂停营业|[歇休停][业業]|休息日(?![\s:]*\d{1,2}[:点])|休息(?!日)|休(?!息)/,
+    () => ({ kind: 'off' }),
+  ],
   [TIME, time],
   [/noon|midday|中午/, () => ({ kind: 'time', minutes: 720, saysHalf: true })],
   [/midnight|午夜/, () => ({ kind: 'time', minutes: 0, saysHalf: true })],
   [/[-‐-―−~〜]+|[至到]|(to|till?|until|through|thru)\b/, () => ({ kind: 'to' })],
   [/[,、&/+和及与]|and\b/, () => ({ kind: 'and' })],
   [/[;。|\n]/, () => ({ kind: 'stop' })],
-  [/[营營][业業]([时時][间間])?|从|(opening|open|hours|from|on|every)\b/, () => null],
+  [/[营營][业業]([时時][间間])?|[午晚]市|[从逢]|(opening|open|hours|from|on|every)\b/, () => null],
   // The later days of 周一至五 and 周六日.
   [/[一二三四五六日天]/, ([day]) => ({ ...days(CHINESE_DAYS[day]), short: true })],
 ].map(([pattern, read]) => [new RegExp(`^(?:${pattern.source})`), read]);
