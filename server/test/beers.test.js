@@ -100,6 +100,8 @@ test('a sheet of beers names its bad rows, and imports again without doubling or
   );
   assert.deepEqual([report.added, (await load(sheet)).unchanged], [1, 1]);
 
+  assert.match((await load('name,brewery,abv\nMild,Quay,0.035')).problems[0].cause, /percentage cell/);
+
   assert.equal((await load('name,brewery,style\nDock Porter,QUAY,Porter')).updated, 1);
   const beer = await guest.ok.get(`/beers/${(await guest.ok.get('/barcodes/96385074')).beer.id}`);
   assert.deepEqual([beer.brewery, beer.style, beer.abv, beer.ibu], ['Quay', 'Porter', 5.5, 66]);

@@ -27,6 +27,7 @@ const SAVED_AS = {
   'with semicolons and decimal commas': 'Name;TYPE;City;Latitude;Longitude\n麦浪;Restaurant-bar;上海;31,23;121,47',
   'with tabs, Chinese headings and full-width digits':
     '经度\t纬度\t城市\t类型\t名称\n１２１．４７\t31.23\t上海\t餐吧\t 麦浪 ',
+  'with headings in both languages': '名称 Name,类型 Type,城市 City,纬度 Lat,经度 Lng\n麦浪,餐吧,上海,31.23,121.47',
   'with a title and empty rows': `Bars, spring list\n\n${HEADER}\n,,,,\n麦浪,餐吧,上海,31.23,121.47\n\n`,
 };
 
@@ -152,4 +153,16 @@ test('the command needs a datum, exits non-zero on a refusal, and a running serv
   assert.match(refused.output, /Line 3, name: Required/);
   assert.equal((await run('--datum', 'WGS-84', '--skip-invalid')).code, 0);
   assert.equal((await api.guest.ok.get('/venues?lat=31.23&lng=121.47')).total, 1);
+});
+
+test('a row that stops short keeps the rest, an empty cell clears with a note, and a formula error is refused', async () => {
+  const sheet = (...ends) =>
+    [`id,${HEADER},phone`, ...ends.map((end, i) => `${i},Bar ${i},bar,上海,31.23,121.47${end}`)].join('\n');
+  await load(sheet(',1', ',2', ',3'));
+  const { notes, problems } = await load(sheet('', ',', ',#N/A'), { skipInvalid: true });
+  assert.deepEqual(
+    (await db.rows('select phone from venues order by id')).map(({ phone }) => phone),
+    ['1', null, '3'],
+  );
+  assert.deepEqual([notes, problems[0].line], [['Lines whose empty cells clear what was stored: 3'], 4]);
 });

@@ -2,6 +2,7 @@ import { fold } from '@hopward/common/fold';
 import { beerFacts, breweryForm } from '@hopward/common/schemas/beer';
 import { z } from 'zod';
 import { inBatches } from '../../lib/batches.js';
+import { updateOf } from '../sheets/importSheet.js';
 import { withDecimalPoint } from '../sheets/readSheet.js';
 import { importableBeers, writeBeers } from './catalogue.js';
 
@@ -9,8 +10,13 @@ const { country, city, externalId } = breweryForm.shape;
 
 const keyOf = (beer) => `${fold(beer.name)}\n${fold(beer.brewery)}`;
 
+function differs(row, beer, field) {
+  if (field === 'brewery') return fold(row.brewery) !== fold(beer.brewery);
+  return field in beer && JSON.stringify(row[field]) !== JSON.stringify(beer[field]);
+}
+
 /** Matches each row to a beer by id, or else by its name and brewery. */
-async function plan(tx, rows, { fields, refuse }) {
+async function plan(tx, rows, { refuse }) {
   await tx.run("select pg_advisory_xact_lock(hashtext('beer import'))");
   const beers = await importableBeers(tx);
   const byId = new Map(beers.filter((beer) => beer.externalId).map((beer) => [beer.externalId, beer]));
@@ -21,13 +27,19 @@ async function plan(tx, rows, { fields, refuse }) {
   );
   const lineOf = new Map(rows.filter((row) => row.externalId).map((row) => [keyOf(row), row.line]));
 
-  const compared = fields.filter((field) => !['brewery', 'country', 'city'].includes(field));
-  const isSame = (row, beer) =>
-    keyOf(row) === keyOf(beer) && compared.every((field) => JSON.stringify(row[field]) === JSON.stringify(beer[field]));
   const additions = [];
   const updates = [];
 
+  // A spreadsheet keeps a cell typed as 5.5% as 0.055.
+  const inFractions = rows.every(({ abv }) => abv < 0.3);
+
   function place(row) {
+    if (inFractions && row.abv > 0)
+      return refuse(
+        row.line,
+        'abv',
+        'Looks like a percentage cell: format the column as numbers, and write 5.5 for 5.5%',
+      );
     const key = keyOf(row);
     if (!row.externalId && lineOf.has(key))
       return refuse(row.line, 'name', `Same name and brewery as line ${lineOf.get(key)}`);
@@ -45,8 +57,8 @@ async function plan(tx, rows, { fields, refuse }) {
     row.externalId ??= beer.externalId;
     // A sheet adds barcodes and removes none: others may have come from scans.
     row.barcodes = [...new Set([...beer.barcodes, ...row.barcodes])].sort();
-    if (!isSame(row, beer))
-      updates.push({ ...beer, ...Object.fromEntries([...fields, 'line'].map((field) => [field, row[field]])) });
+    const changed = row.fields.filter((field) => differs(row, beer, field));
+    if (changed.length > 0) updates.push(updateOf(beer, row, changed));
   }
 
   await inBatches(rows, 5000, (batch) => batch.forEach(place));
@@ -74,7 +86,11 @@ export const beerSheet = {
   },
   required: ['name', 'brewery'],
   schema: z.preprocess(
-    (cells) => ({ ...cells, abv: withDecimalPoint(cells.abv), ibu: withDecimalPoint(cells.ibu) }),
+    (cells) => ({
+      ...cells,
+      abv: withDecimalPoint(cells.abv),
+      ibu: withDecimalPoint(cells.ibu?.replace(/^(\d)[,.](?=\d{3}$)/, '$1')),
+    }),
     beerFacts.extend({ country, city, externalId }),
   ),
   plan,

@@ -69,7 +69,9 @@ async function workbookRows(bytes) {
         .filter(({ cells }) => !isEmpty(cells)),
     }));
   } catch (error) {
-    throw error instanceof Refusal ? error : badFile('The file is not a readable .xlsx workbook.');
+    throw error instanceof Refusal
+      ? error
+      : badFile('The file is not a readable .xlsx workbook. Remove any password or chart tab, or save it as CSV.');
   }
 }
 

@@ -3,12 +3,29 @@ import { inBatches } from '../../lib/batches.js';
 import { readSheet } from './readSheet.js';
 
 const BATCH = 2000;
+const NAMED_IN_A_NOTE = 100;
+const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|DIV\/0)!)$/;
+
+/** A note of the report that lists these things, or none if there are none. */
+export const noteOn = (title, things) =>
+  things.length === 0
+    ? []
+    : [`${title}: ${things.slice(0, NAMED_IN_A_NOTE).join(', ')}${things.length > NAMED_IN_A_NOTE ? ' and more' : ''}`];
+
+/** The stored record with a row's `changed` fields. */
+export const updateOf = (record, row, changed) => ({
+  ...record,
+  ...Object.fromEntries(changed.map((field) => [field, row[field]])),
+  line: row.line,
+  clears: changed.some((field) => row[field] === null),
+});
 
 /**
  * Imports a file of one kind of record, all or nothing, and gives the report.
  *
- * `kind` is `{ columns, required, schema, plan, add, update, tables }`. `plan(tx, rows, { fields, refuse, dryRun })` sorts the rows that
- * passed the schema into `{ additions, updates, notes }`, and the other two write a batch of each.
+ * `kind` is `{ columns, required, schema, plan, add, update, tables }`. `plan(tx, rows, { refuse, dryRun })` sorts the rows that
+ * passed the schema into `{ additions, updates, notes }`, and the other two write a batch of each. A row's
+ * `fields` are those that it has a cell for.
  */
 export async function importSheet(db, file, kind, { dryRun = false, skipInvalid = false, onProgress = () => {} }) {
   const sheet = await readSheet(file, kind);
@@ -18,15 +35,17 @@ export async function importSheet(db, file, kind, { dryRun = false, skipInvalid 
   const rows = [];
   const lineOfId = new Map();
   await inBatches(sheet.rows, BATCH, (batch, done) => {
-    for (const { line, values, overflows } of batch) {
+    for (const { line, fields, values, overflows } of batch) {
+      const broken = fields.find((field) => FORMULA_ERROR.test(values[field]));
       const { data, problems: wrong } = check(kind.schema, values);
       if (overflows) refuse(line, null, 'More cells than the header has: quote text that contains the separator');
+      else if (broken) refuse(line, broken, `The cell holds a spreadsheet's error, ${values[broken]}`);
       else if (wrong) Object.entries(wrong).forEach(([path, words]) => refuse(line, path.split('.')[0], words.en));
       else if (lineOfId.has(data.externalId))
         refuse(line, 'externalId', `Same id as line ${lineOfId.get(data.externalId)}`);
       else {
         if (data.externalId) lineOfId.set(data.externalId, line);
-        rows.push(Object.assign(data, { line }));
+        rows.push(Object.assign(data, { line, fields }));
       }
     }
     onProgress('Checked', done, sheet.rows.length);
@@ -34,7 +53,6 @@ export async function importSheet(db, file, kind, { dryRun = false, skipInvalid 
 
   return db.transaction(async (tx) => {
     const { additions, updates, notes } = await kind.plan(tx, rows, {
-      fields: Object.keys(sheet.headings),
       refuse,
       dryRun,
     });
@@ -64,7 +82,14 @@ export async function importSheet(db, file, kind, { dryRun = false, skipInvalid 
       refused,
       problems: problems.sort((a, b) => a.line - b.line),
       ignoredColumns: sheet.ignored,
-      notes: [...sheet.notes, ...notes],
+      notes: [
+        ...sheet.notes,
+        ...notes,
+        ...noteOn(
+          'Lines whose empty cells clear what was stored',
+          updates.filter(({ clears }) => clears).map(({ line }) => line),
+        ),
+      ],
       samples: { added: sample(additions), updated: sample(updates) },
     };
   });

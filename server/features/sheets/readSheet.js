@@ -6,13 +6,19 @@ import { HEADER_WITHIN, readTables, tooManyRows } from './formats.js';
 /** A heading or a label as it is compared: only its letters and digits. */
 export const labelKey = (label) => fold(label).replace(/[^\p{L}\p{N}]/gu, '');
 
+const agreed = (a, b) => (a === b ? a : undefined);
+
 /** From `{ value: 'its, synonyms' }`, a function that finds the value a label stands for. */
 export function bySynonym(synonyms) {
   const values = new Map(
     Object.entries(synonyms).flatMap(([value, labels]) => labels.split(',').map((label) => [labelKey(label), value])),
   );
-  // A note in brackets, as in "lat (WGS-84)", is tried without.
-  return (label) => values.get(labelKey(label)) ?? values.get(labelKey(label.replace(/[(（].*/s, '')));
+  // "lat (WGS-84)" is tried without its note, and "名称 Name" without its second language.
+  const find = (label) => values.get(labelKey(label));
+  return (label = '') =>
+    find(label) ??
+    find(label.replace(/[(（].*/s, '')) ??
+    agreed(find(label.replace(/[ -~]/g, '')), find(label.replace(/[^ -~]/g, '')));
 }
 
 export function checkSize(bytes) {
@@ -21,7 +27,7 @@ export function checkSize(bytes) {
 
 /**
  * Finds the header and gives `{ headings, ignored, notes, rows }`. `headings` maps each field that the file has to its
- * heading there; a row is `{ line, values, overflows }`.
+ * heading there; a row is `{ line, values, fields, overflows }`.
  */
 export async function readSheet(file, { columns, required }) {
   const fieldOf = bySynonym(columns);
@@ -29,7 +35,7 @@ export async function readSheet(file, { columns, required }) {
   const tables = (await readTables(file, headerScore)).filter(({ rows }) => rows.length > 0);
   if (tables.length === 0) throw badFile('The file is empty.');
 
-  const [{ table, header }] = tables
+  const [{ table, header, score }, ...others] = tables
     .flatMap((each) =>
       each.rows.slice(0, HEADER_WITHIN).map((row) => ({ table: each, header: row, score: headerScore(row.cells) })),
     )
@@ -41,6 +47,9 @@ export async function readSheet(file, { columns, required }) {
     const wanted = missing.map((field) => columns[field].split(', ').slice(0, 2).join(' or '));
     throw badFile(`The header (line ${header.line}) has no column for: ${wanted.join('; ')}.`);
   }
+  const rival = others.find((other) => other.table !== table && other.score === score);
+  if (rival)
+    throw badFile(`The sheets "${table.name}" and "${rival.table.name}" both have these columns. Save one at a time.`);
   const headings = {};
   fields.forEach((field, i) => {
     if (headings[field])
@@ -61,8 +70,13 @@ export async function readSheet(file, { columns, required }) {
       .map(({ name }) => `The sheet "${name}" was not read, only "${table.name}".`),
     rows: body.map(({ line, cells }) => {
       const values = {};
-      fields.forEach((field, i) => field && (values[field] = cells[i]?.trim() ?? ''));
-      return { line, values, overflows: cells.slice(fields.length).some((cell) => cell.trim()) };
+      fields.forEach((field, i) => field && i < cells.length && (values[field] = cells[i].trim()));
+      return {
+        line,
+        values,
+        fields: Object.keys(values),
+        overflows: cells.slice(fields.length).some((cell) => cell.trim()),
+      };
     }),
   };
 }

@@ -3,12 +3,14 @@ import { isOffMainland } from '@hopward/common/datum';
 import { metresBetween } from '@hopward/common/distance';
 import { fold } from '@hopward/common/fold';
 import { inBatches } from '../../lib/batches.js';
+import { noteOn, updateOf } from '../sheets/importSheet.js';
 import { lockVenues } from './facts.js';
 
 // Wide enough for rounded coordinates, and narrower than two branches in one mall.
 const SAME_SPOT_M = 15;
 const BANDS_PER_DEGREE = 5000;
-const ANOTHER_CITY_M = 50_000;
+const ACROSS_TOWN_M = 10_000;
+const FAR_FROM_CITY_M = 300_000;
 
 /** Venues by name and band of latitude, so that a chain of thousands costs no more to look through than one bar. */
 function createSpots() {
@@ -19,32 +21,42 @@ function createSpots() {
       const key = `${bandOf(venue)} ${fold(venue.name)}`;
       if (!bands.get(key)?.push(venue)) bands.set(key, [venue]);
     },
-    /** The venue of the same name at the same spot, if there is one that `isFree`. */
+    /** The nearest venue of the same name at the same spot, if there is one that `isFree`. */
     find(venue, isFree = () => true) {
       const name = fold(venue.name);
-      for (const step of [0, -1, 1]) {
-        const match = bands
-          .get(`${bandOf(venue) + step} ${name}`)
-          ?.find((other) => isFree(other) && metresBetween(venue, other) <= SAME_SPOT_M);
-        if (match) return match;
-      }
+      return [-1, 0, 1]
+        .flatMap((step) => bands.get(`${bandOf(venue) + step} ${name}`) ?? [])
+        .filter((other) => isFree(other) && metresBetween(venue, other) <= SAME_SPOT_M)
+        .sort((a, b) => metresBetween(venue, a) - metresBetween(venue, b))[0];
     },
   };
 }
 
-function unknownCities(rows) {
-  const oneRowEach = new Map(rows.map((row) => [row.city, row]));
-  const unknown = [...oneRowEach.values()].filter((row) => !findCity(row.city) && !isOffMainland(row));
-  if (unknown.length === 0) return [];
-  return [`Unknown cities, taken to be on the mainland: ${unknown.map(({ city }) => city).join(', ')}`];
+function notesOnCities(rows) {
+  const cities = new Map([...new Set(rows.map(({ city }) => city))].map((city) => [city, findCity(city)]));
+  const unknown = rows.filter((row) => !cities.get(row.city) && !isOffMainland(row));
+  const astray = rows.filter(
+    (row) => cities.get(row.city) && metresBetween(row, cities.get(row.city)) > FAR_FROM_CITY_M,
+  );
+  return [
+    ...noteOn('Unknown cities, taken to be on the mainland', [...new Set(unknown.map(({ city }) => city))]),
+    ...noteOn(
+      `Lines whose position is over ${FAR_FROM_CITY_M / 1000} km from their city`,
+      astray.map(({ line }) => line),
+    ),
+  ];
 }
 
+/** Two sheets that are both numbered from 1 must not overwrite each other. */
+const isAnotherVenue = (row, venue) =>
+  (row.name !== venue.name || row.city !== venue.city) && metresBetween(row, venue) > ACROSS_TOWN_M;
+
 /** Matches each row to a venue by id, or else by the same name at the same spot. */
-export async function planVenues(tx, rows, { fields, refuse, dryRun }) {
+export async function planVenues(tx, rows, { refuse, dryRun }) {
   if (!dryRun) await lockVenues(tx);
   const venues = await tx.rows(
     `select id, external_id, name, name_en, type, address, city, phone, lat, lng, hours_text
-       ${fields.includes('hours') ? '' : ', hours'}
+       ${rows.every((row) => row.fields.includes('hours')) ? '' : ', hours'}
      from venues order by id`,
   );
   const byId = new Map(venues.map((venue) => [venue.externalId, venue]));
@@ -55,7 +67,6 @@ export async function planVenues(tx, rows, { fields, refuse, dryRun }) {
   const inFile = createSpots();
   if (rows.some((row) => !row.externalId)) rows.filter((row) => row.externalId).forEach(inFile.add);
 
-  const compared = fields.map((field) => (field === 'hours' ? 'hoursText' : field));
   const additions = [];
   const updates = [];
 
@@ -67,16 +78,18 @@ export async function planVenues(tx, rows, { fields, refuse, dryRun }) {
     }
     const venue = byId.get(row.externalId) ?? stored.find(row, (other) => !taken.has(other));
     if (!venue) return additions.push(row);
-    if (row.name !== venue.name && metresBetween(row, venue) > ANOTHER_CITY_M) {
+    if (isAnotherVenue(row, venue)) {
       return refuse(row.line, 'externalId', `This id belongs to ${venue.name} in ${venue.city}`);
     }
     taken.add(venue);
     row.externalId ??= venue.externalId;
-    if (compared.every((field) => row[field] === venue[field])) return;
-    const given = Object.fromEntries([...fields, ...compared, 'line'].map((field) => [field, row[field]]));
-    updates.push({ ...venue, ...given });
+    const changed = row.fields
+      .map((field) => (field === 'hours' ? 'hoursText' : field))
+      .filter((field) => row[field] !== venue[field]);
+    if (changed.length > 0)
+      updates.push(updateOf(venue, row, changed.includes('hoursText') ? [...changed, 'hours'] : changed));
   }
 
   await inBatches(rows, 5000, (batch) => batch.forEach(place));
-  return { additions, updates, notes: unknownCities(rows) };
+  return { additions, updates, notes: notesOnCities(rows) };
 }
