@@ -15,7 +15,8 @@ const UNSHIFTED_REGIONS = [
     box: [22.1, 113.8, 22.6, 114.5],
     names:
       anyOf(`香港 港岛 九龙 新界 中西区 湾仔 ^东区 ^南区 ^北区 油尖旺 深水埗 黄大仙 观塘 葵青 荃湾 屯门 元朗 大埔 沙田 西贡
-      离岛 中环 上环 西环 西营盘 铜锣湾 北角 尖沙咀 旺角 油麻地 佐敦 将军澳 上水 粉岭 天水围 大屿山 ^东涌 赤柱 hongkong ^hk
+      离岛 中环 上环 西环 西营盘 铜锣湾 北角 尖沙咀 旺角 油麻地 佐敦 将军澳 上水 粉岭 天水围 大屿山 ^东涌 赤柱 坚尼地城
+      [红紅]磡 金[钟鐘] 跑[马馬]地 长洲 kennedytown hunghom admiralty happyvalley hongkong ^hk
       xianggang kowloon newterritories ^central ^eastern ^southern ^north(district)?$ ^islands wanchai yautsimmong shamshuipo
       wongtaisin kwuntong kwaitsing tsuenwan tuenmun yuenlong taipo shatin saikung sheungwan saiyingpun causewaybay northpoint
       tsimshatsui mongkok yaumatei tseungkwano sheungshui fanling lantau tungchung stanley`),
@@ -29,7 +30,7 @@ const UNSHIFTED_REGIONS = [
   {
     box: [21.8, 118.1, 26.4, 122.1],
     names:
-      anyOf(`台湾 台北 新北 桃园 台中 台南 高雄 基隆 新竹 嘉义 苗栗 彰化 南投 云林 屏东 宜兰 花莲 台东 澎湖 金门 马祖 信义
+      anyOf(`台湾 台北 新北 桃园 台中 台南 高雄 基隆 新竹 嘉义 苗栗 彰化 南投 云林 屏东 宜兰 花莲 台东 澎湖 金门 [马馬]祖 信义
       大安 中山区 中正 松山 万华 士林 北投 内湖 南港 文山 大同区 板桥 淡水 新店 新庄 三重 永和 中和 中坜 竹北 西屯 凤山 左营 苓雅
       盐埕 taiwan taipei taibei taoyuan taichung taizhong tainan kaohsiung gaoxiong keelung hsinchu chiayi miaoli changhua
       nantou yunlin pingtung yilan hualien taitung penghu kinmen matsu xinyi daan banqiao tamsui`),

@@ -20,7 +20,7 @@ export const text = ({ min = 1, max }) =>
     const value = typed.trim();
     const length = lengthOf(value);
     if (UNSTORABLE.test(value)) reject(context, 'Contains a character that cannot be stored', '含有无法保存的字符');
-    else if (length === 0 && min > 0) reject(context, 'Required', '此项必填');
+    else if (length === 0) reject(context, 'Required', '此项必填');
     else if (length < min) reject(context, `At least ${min} characters`, `至少 ${min} 个字`);
     else if (length > max) reject(context, `At most ${max} characters`, `最多 ${max} 个字`);
     return value;
@@ -31,6 +31,9 @@ const isBlank = (value) => value === undefined || (typeof value === 'string' && 
 /** Missing, null and blank all become null. */
 export const optional = (schema) =>
   z.preprocess((value) => (isBlank(value) ? null : value), schema.nullable()).default(null);
+
+/** Missing, null and blank all become the default. */
+export const orElse = (schema, fallback) => optional(schema).transform((value) => value ?? fallback);
 
 function readNumber(value) {
   if (typeof value !== 'string') return value;
@@ -58,8 +61,8 @@ export const flag = z.union([z.boolean(), z.stringbool()]);
 
 const isStorableYear = (value) => /^(19|2\d)/.test(value);
 
-export const instant = z.iso
-  .datetime({ offset: true })
+export const instant = z
+  .union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })])
   .refine(isStorableYear)
   .transform((value) => new Date(value));
 
@@ -77,6 +80,6 @@ export const photoUrl = z
     says('Upload the photo first', '请先上传照片'),
   );
 
-export const photoUrls = (max) => z.array(photoUrl).max(max).default([]);
+export const photoUrls = (max) => orElse(z.array(photoUrl).max(max), []);
 
 export const optionalPhoto = photoUrl.nullable().default(null);

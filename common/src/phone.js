@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { narrow } from './fields.js';
 
 /** The number in E.164, read as Chinese unless it names another country; null when it is not a phone number. */

@@ -7,3 +7,6 @@ export const createLog = (
   level,
   destination = pino.destination({ sync: false, minLength: 4096, periodicFlush: 500 }),
 ) => pino({ level, base: null, serializers: { err } }, destination);
+
+/** What is logged of a vendor's error, whose message may quote a phone number or a code. */
+export const vendorFault = (error) => ({ type: error?.name, code: error?.code });

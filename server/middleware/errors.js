@@ -2,9 +2,9 @@ import { inLanguage } from '@hopward/common/validation';
 import { languageOf } from '../lib/language.js';
 import { Refusal } from '../lib/refusal.js';
 
-// Socket errors, and PostgreSQL's codes for a lost connection, a deadlock, exhausted connections and a shutdown.
+// Socket errors, and PostgreSQL's codes for a lost connection, a lock not got, exhausted connections and a shutdown.
 const isOutage = (error) =>
-  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|40P01|53300|57P)/.test(error.code) ||
+  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|40P01|53300|55P03|57P)/.test(error.code) ||
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/.test(error.message);
 
 /** What the caller is told about any error. */

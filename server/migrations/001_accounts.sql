@@ -25,6 +25,7 @@ create table sign_in_codes (
   recipient_hash text primary key,
   code_hash text,
   tries integer not null default 0,
+  unused integer not null default 0,
   sent_at timestamptz(3) not null,
   expires_at timestamptz(3) not null
 );

@@ -9,7 +9,8 @@ import { createRouter, withNoReply } from '../lib/router.js';
 import { limitPerAddress } from '../middleware/limits.js';
 import { signedIn } from '../middleware/session.js';
 
-const byChannel = (schemas, body) => valid(body?.phone === undefined ? schemas.email : schemas.phone, body);
+const byChannel = (schemas, body) =>
+  valid(body?.email || body?.phone === undefined ? schemas.email : schemas.phone, body);
 
 export function accountRoutes(parts) {
   const router = createRouter();

@@ -77,3 +77,12 @@ test('an address that sends too many requests is told to wait', async (context) 
   const strict = await serverFor({ settings: { REQUESTS_PER_MINUTE: 3 } }, context);
   assert.deepEqual(await tally(times(5, () => strict.guest.get('/health'))), { 200: 3, 429: 2 });
 });
+
+test('after many unused codes, the next takes an hour', async () => {
+  const ask = (minutes) => {
+    clock.moveTo(addMinutes(clock.now(), minutes));
+    return guest.post('/auth/code', { email: 'target@example.com' });
+  };
+  for (let i = 0; i < 11; i++) assert.equal((await ask(1)).status, 200);
+  assert.deepEqual([(await ask(1)).body.error.code, (await ask(59)).status], ['too_many_codes', 200]);
+});

@@ -30,7 +30,7 @@ test('case, accents, full-width forms, word order and spacing do not matter', as
   const expected = {
     'Kölsch Weißbier': ['KOLSCH', 'weissbier', 'ｍｕｌｌｅｒ', 'muller kol'],
     Hefeweizen: ['weizen', 'ohara'],
-    午夜燕麦世涛: ['世涛', '燕麦', '慢船 世涛'],
+    午夜燕麦世涛: ['世涛', '燕麦', '慢船 世涛', '慢船世涛'],
     浑浊IPA: ['浑浊 ipa', 'IPA'],
   };
   for (const [name, queries] of Object.entries(expected)) {

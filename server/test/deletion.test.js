@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ON_DELETION } from '../features/accounts/deletion.js';
-import { upload } from './support/caller.js';
+import { tally, times, upload } from './support/caller.js';
 import { addPhoto, addPost, addProduct, addTasting, beerScores, picture, shopper } from './support/records.js';
 import { connect } from './support/socket.js';
 import { serverFor } from './support/suite.js';
@@ -57,4 +57,14 @@ test('a deleted account leaves its reviews and posts, and nothing anywhere that 
       tablename,
     );
   }
+});
+
+test('people who liked the same posts can all leave at once', async () => {
+  const posts = await Promise.all(times(8, () => addPost(operator)));
+  const leavers = await Promise.all(times(8, () => api.signIn()));
+  for (const leaver of leavers) {
+    for (const { id } of posts.reverse()) await leaver.ok.put(`/posts/${id}/like`);
+  }
+  assert.deepEqual(await tally(leavers.map((leaver) => leaver.delete('/me'))), { 204: 8 });
+  assert.equal((await guest.ok.get(`/posts/${posts[0].id}`)).likes, 0);
 });

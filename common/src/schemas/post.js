@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, integer, number, optional, photoUrls, text } from '../fields.js';
+import { id, instant, integer, number, optional, orElse, photoUrls, text } from '../fields.js';
 import { says } from '../validation.js';
 
 export const TOPICS = ['meetup', 'find_friends', 'homebrewing', 'recipe', 'general'];
@@ -26,7 +26,7 @@ const recipe = z
 const plain = z.object({
   topic: z.enum(TOPICS).default('general'),
   title: text({ max: 60 }),
-  body: text({ min: 0, max: 5000 }).default(''),
+  body: orElse(text({ max: 5000 }), ''),
   photoUrls: photoUrls(POST_PHOTOS),
 });
 

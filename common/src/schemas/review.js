@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { photoUrls, score, text } from '../fields.js';
+import { orElse, photoUrls, score, text } from '../fields.js';
 
 export const REVIEW_LIMITS = { text: 1000, photos: 6 };
 
@@ -7,6 +7,6 @@ export const REVIEW_LIMITS = { text: 1000, photos: 6 };
 export const reviewOf = (aspects) =>
   z.object({
     ...Object.fromEntries(aspects.map((aspect) => [aspect, score])),
-    text: text({ min: 0, max: REVIEW_LIMITS.text }).default(''),
+    text: orElse(text({ max: REVIEW_LIMITS.text }), ''),
     photoUrls: photoUrls(REVIEW_LIMITS.photos),
   });

@@ -36,8 +36,8 @@ export const productForm = z
     description: optional(text({ max: 2000 })),
     photoUrl: optionalPhoto,
     beerId: optional(id),
-    priceFen: optional(integer({ min: 1, max: 1e8 })),
-    pointsCost: optional(integer({ min: 1, max: 400_000 })),
+    priceFen: optional(integer({ min: 0, max: 1e8 })),
+    pointsCost: optional(integer({ min: 0, max: 400_000 })),
     /** For a new product. An existing one takes `stockChange`, so an edit cannot undo a sale made meanwhile. */
     stock: integer({ min: 0, max: 1e8 }).default(0),
     stockChange: optional(integer({ min: -1e6, max: 1e6 })),

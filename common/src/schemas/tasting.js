@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { id, instant, integer, text } from '../fields.js';
+import { id, instant, integer, orElse, text } from '../fields.js';
 import { says } from '../validation.js';
 
 export const MOST_SLOTS = 1000;
 
-export const application = z.object({ reason: text({ min: 0, max: 300 }).default(''), addressId: id });
+export const application = z.object({ reason: orElse(text({ max: 300 }), ''), addressId: id });
 
 export const tastingForm = z
   .object({

@@ -1,10 +1,14 @@
 import { randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
+import { vendorFault } from '../../lib/log.js';
 import { Refusal } from '../../lib/refusal.js';
 import { keyedHash } from './hashes.js';
 
 const CODE_MINUTES = 10;
 const MAX_TRIES = 5;
+
+// After this many codes have gone unused, the next takes an hour: patient guessing then gets 120 tries a day, not 7,200.
+const UNUSED_CODES = 10;
 
 const LETTERS = {
   en: (code) => ['Your Hopward code', `${code} is your Hopward sign-in code. It works for ${CODE_MINUTES} minutes.`],
@@ -30,11 +34,24 @@ export async function sendCode({ db, clock, settings, log, mailer, smsSender }, 
   const now = clock.now();
   const stored = await db.run(
     `insert into sign_in_codes as earlier (recipient_hash, code_hash, sent_at, expires_at) values ($1, $2, $3, $4)
-     on conflict (recipient_hash) do update set code_hash = $2, sent_at = $3, expires_at = $4, tries = 0
-     where earlier.code_hash is null or earlier.sent_at <= $3::timestamptz - interval '60 seconds'`,
+     on conflict (recipient_hash) do update set code_hash = $2, sent_at = $3, expires_at = $4, tries = 0,
+       unused = case when earlier.code_hash is null then 0 else earlier.unused + 1 end
+     where earlier.code_hash is null
+        or earlier.sent_at <= $3::timestamptz - case when earlier.unused < ${UNUSED_CODES} then interval '1 minute' else interval '1 hour' end`,
     [...hashes, now, addMinutes(now, CODE_MINUTES)],
   );
   if (!stored) {
+    const waitsLong = await db.one('select from sign_in_codes where recipient_hash = $1 and unused >= $2', [
+      hashes[0],
+      UNUSED_CODES,
+    ]);
+    if (waitsLong)
+      throw new Refusal(
+        429,
+        'too_many_codes',
+        'Too many codes were asked for. Try again in an hour.',
+        '获取验证码次数过多，请一小时后再试',
+      );
     throw new Refusal(
       429,
       'code_just_sent',
@@ -47,8 +64,7 @@ export async function sendCode({ db, clock, settings, log, mailer, smsSender }, 
   try {
     await (email ? mailer.send(email, subject, text) : smsSender.send(phone, text));
   } catch (error) {
-    // A sender's message can quote the address or the code.
-    log.error({ code: error.code, channel: email ? 'email' : 'sms' }, 'A sign-in code could not be sent');
+    log.error({ ...vendorFault(error), channel: email ? 'email' : 'sms' }, 'A sign-in code could not be sent');
     await db.run('delete from sign_in_codes where recipient_hash = $1 and code_hash = $2 and tries = 0', hashes);
     throw new Refusal(503, 'code_not_sent', 'The code could not be sent. Try again.', '验证码发送失败，请重试');
   }
@@ -71,4 +87,4 @@ export async function spendCode({ db, clock, settings }, { email, phone, code })
 }
 
 export const forgetExpiredCodes = ({ db, clock }) =>
-  db.run('delete from sign_in_codes where expires_at <= $1', [clock.now()]);
+  db.run("delete from sign_in_codes where expires_at <= $1::timestamptz - interval '1 day'", [clock.now()]);

@@ -1,5 +1,5 @@
 import { undoOrder } from '../shop/lifecycle.js';
-import { lockUser } from './users.js';
+import { lockUser, takeTurnAcrossUsers } from './users.js';
 
 /** What deleting an account does about each column that points to a user, in order. A test holds this to the schema. */
 export const ON_DELETION = {
@@ -53,6 +53,7 @@ const PUBLISHED_PHOTOS = [
 export const deleteAccount = ({ db, clock }, userId) =>
   db.transaction(async (tx) => {
     const run = (sql) => tx.run(sql, [userId]);
+    await takeTurnAcrossUsers(tx);
     await lockUser(tx, userId);
     for (const order of await tx.rows("select * from orders where user_id = $1 and status = 'pending_payment'", [
       userId,

@@ -11,9 +11,12 @@ export const authorOf = (userIdColumn) =>
   `(select json_build_object('id', id, 'nickname', nickname, 'avatarUrl', avatar_url, 'deleted', deleted)
     from users writer where writer.id = ${userIdColumn})`;
 
-/** Makes one user's writes take turns. A transaction takes this lock before any other, so two cannot deadlock. */
+/** Makes one user's writes take turns. A transaction takes this lock before any other row's, so two cannot deadlock. */
 export const lockUser = async (tx, userId) =>
   found(await tx.one('select id, is_member from users where id = $1 and not deleted for no key update', [userId]));
+
+/** For the rare transactions that touch many people's rows in no set order, so that they run one at a time. */
+export const takeTurnAcrossUsers = (tx) => tx.run("select pg_advisory_xact_lock(hashtext('across users'))");
 
 export async function findOrCreateUser({ db, clock, settings }, { email, phone }, language = 'en') {
   const column = email ? 'email' : 'phone_hash';

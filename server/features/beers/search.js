@@ -5,7 +5,7 @@ import { paginate, readCursor, writeCursor } from '../../lib/paging.js';
 import { BEER_ROW } from './beers.js';
 import { termOf, TIERS, wordsOf } from './terms.js';
 
-const MOST_WORDS = 6;
+const MOST_WORDS = 12;
 const CURSOR = [z.literal([0, 1]), z.literal(Object.values(TIERS)), z.string().regex(/^[^\0]*$/), id];
 
 const filtersOn = (table) =>
@@ -57,7 +57,7 @@ export async function searchBeers(db, userId, { q, style, abvMin, abvMax, cursor
   }
 
   const phrase = termOf(wordsOf(q));
-  const words = [...new Set(q.split(/\s+/).map((part) => termOf(wordsOf(part))))].filter(Boolean).slice(0, MOST_WORDS);
+  const words = [...new Set(wordsOf(q))].slice(0, MOST_WORDS).map((word) => termOf([word]));
   const [firstPass, ...after] = cursor ? readCursor(cursor, CURSOR) : [0];
   const rows = [];
   for (let pass = firstPass; pass < Math.min(2, words.length) && rows.length <= limit; pass++) {

@@ -34,7 +34,8 @@ export async function indexBeers(tx, ids) {
   const beers = await tx.rows(
     `select b.id, b.name, coalesce(w.name, b.suggested_brewery) as brewery, style_key, abv,
        case when status = 'pending' then suggested_by end as only_for
-     from beers b left join breweries w on w.id = b.brewery_id where b.id = any($1) and status <> 'rejected'`,
+     from beers b left join breweries w on w.id = b.brewery_id where b.id = any($1) 
+       and (status = 'active' or (status = 'pending' and suggested_by is not null))`,
     [ids],
   );
   await tx.run(

@@ -1,6 +1,6 @@
 import { PHOTO_SIDES } from '@hopward/common/photos';
 import sharp from 'sharp';
-import { invalid } from '../../lib/refusal.js';
+import { found, invalid } from '../../lib/refusal.js';
 
 const FORMATS = ['jpeg', 'png', 'webp', 'gif'];
 const MAX_PIXELS = 110e6;
@@ -31,9 +31,12 @@ export async function storePhoto({ db, clock }, { userId, bytes, isPrivate = fal
       },
     });
   });
-  const { id } = await db.one(
-    'insert into media (user_id, is_private, large, small, created_at) values ($1, $2, $3, $4, $5) returning id',
-    [userId, isPrivate, large, small, clock.now()],
+  const { id } = found(
+    await db.one(
+      `insert into media (user_id, is_private, large, small, created_at)
+       select id, $2, $3, $4, $5 from users where id = $1 and not deleted for share returning id`,
+      [userId, isPrivate, large, small, clock.now()],
+    ),
   );
   return { id, url: `/media/${id}` };
 }

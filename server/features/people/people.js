@@ -50,7 +50,8 @@ export async function block({ db, clock }, id, userId, on) {
   await checkSomeoneElse(db, id, userId);
   if (on) {
     await db.run(
-      `with unfollowed as (delete from follows where (follower_id, followee_id) in (($1, $2), ($2, $1)))
+      `with unfollowed as (delete from follows where (follower_id, followee_id) in (($1, $2), ($2, $1))),
+         withdrawn as (delete from meetup_places m using posts p where p.id = post_id and m.user_id = $1 and p.user_id = $2 and meetup_at > $3)
        insert into blocks values ($1, $2, $3) on conflict do nothing`,
       [userId, id, clock.now()],
     );

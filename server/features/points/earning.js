@@ -11,7 +11,7 @@ export const checkIn = ({ db, clock }, userId) =>
     const today = chinaDay(at);
     const user = await tx.one(
       `update users set last_checkin_date = $2, streak = case when last_checkin_date = $2::date - 1 then streak + 1 else 1 end
-       where id = $1 and (last_checkin_date is null or last_checkin_date < $2) returning streak, points`,
+       where id = $1 and not deleted and (last_checkin_date is null or last_checkin_date < $2) returning streak, points`,
       [userId, today],
     );
     if (!user) throw new Refusal(409, 'already_checked_in', 'Already checked in', '今天已经签到过了');

@@ -11,6 +11,8 @@ function checkUpcoming(post, now) {
 export async function joinMeetup(parts, id, user) {
   const { post, isNew } = await withPost(parts.db, id, user.id, async (tx, locked) => {
     checkUpcoming(locked, parts.clock.now());
+    if (await tx.one('select from users where id = $1 and deleted', [locked.userId]))
+      throw new Refusal(409, 'host_gone', 'The host has left Hopward', '发起人已注销');
     await checkNotBlocked(tx, locked.userId, user.id);
     const added = await tx
       .run('insert into meetup_places values ($1, $2) on conflict do nothing', [id, user.id])

@@ -1,6 +1,7 @@
 // The provider is never called inside a transaction. What is owed is written down first, and whichever server gets to it
 // carries it out, so neither a crash nor an outage loses a charge or a refund.
 import { addMinutes } from 'date-fns/addMinutes';
+import { vendorFault } from '../../lib/log.js';
 import { Refusal } from '../../lib/refusal.js';
 import { cancelUnpaidOrders, withOrder, wrongStatus } from './lifecycle.js';
 import { checkPaymentsOn } from './orders.js';
@@ -36,7 +37,10 @@ export async function settlePayments(parts, orderId) {
     try {
       await (payment.status === 'charging' ? charge : refund)(parts, payment);
     } catch (err) {
-      log.error({ err }, 'A payment could not be settled, and will be tried again');
+      log.error(
+        { ...vendorFault(err), orderId: payment.orderId },
+        'A payment could not be settled, and will be tried again',
+      );
       await db.run('update payments set busy_until = default where id = $1', [payment.id]);
       continue;
     }

@@ -56,5 +56,9 @@ export const saveProduct = (db, id, { stock, stockChange, ...product }) =>
           invalid({ stockChange: { en: 'More than is in stock', zh: '超过了现有库存' } }),
         ),
       );
+    if (product.store === 'members')
+      await tx.run('delete from cart_items using users u where product_id = $1 and u.id = user_id and not is_member', [
+        saved,
+      ]);
     return readProductAsOperator(tx, saved);
   });

@@ -35,10 +35,10 @@ export async function importStreets(db, bytes, { name, credit, datum }) {
   await db.transaction(async (tx) => {
     await tx.run('lock table street_files in exclusive mode');
     const replaced = await tx.rows(
-      'select tile from street_pieces join street_files f on f.id = file_id where name = $1',
+      'select tile from street_pieces join street_files f on f.id = file_id where lower(name) = lower($1)',
       [name],
     );
-    await tx.run('delete from street_files where name = $1', [name]);
+    await tx.run('delete from street_files where lower(name) = lower($1)', [name]);
     const { id } = await tx.one('insert into street_files (name, credit, bounds) values ($1, $2, $3) returning id', [
       name,
       credit,

@@ -1,6 +1,6 @@
 import { paginate } from '../../lib/paging.js';
 import { invalid, Refusal } from '../../lib/refusal.js';
-import { lockUser } from '../accounts/users.js';
+import { lockUser, takeTurnAcrossUsers } from '../accounts/users.js';
 import { notify } from '../notifications/notify.js';
 import { copyOfAddress } from '../shop/addresses.js';
 import { insertOrder } from '../shop/orders.js';
@@ -39,6 +39,7 @@ export const applicantsOf = (db, id, page) =>
 export async function pickWinners(parts, id, userIds) {
   const { clock } = parts;
   const { title, applications } = await parts.db.transaction(async (tx) => {
+    await takeTurnAcrossUsers(tx);
     await tx.run('select from tastings where id = $1 for no key update', [id]);
     const tasting = await readTasting({ db: tx, clock }, id);
     if (tasting.winnersPicked)

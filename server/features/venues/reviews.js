@@ -11,6 +11,8 @@ const REVIEW = `r.id, r.venue_id, r.user_id, ${VENUE_ASPECTS}, r.text, r.photo_u
 export async function saveVenueReview({ db, clock }, venueId, userId, review) {
   await checkPhotos(db, { photoUrls: review.photoUrls });
   return db.transaction(async (tx) => {
+    // Reviews that queued behind a long import would take every connection.
+    await tx.run("set local lock_timeout = '1500ms'");
     await lockVenues(tx);
     const saved = await tx.one(
       `insert into venue_reviews as r (venue_id, user_id, created_at, text, photo_urls, ${VENUE_ASPECTS})

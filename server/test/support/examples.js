@@ -118,7 +118,7 @@ export async function createExamples(api) {
     async 'POST /auth/verify'() {
       const body = { email: `${unique()}@example.com`, code: String(randomInt(1e5, 1e6)) };
       const hashes = [body.email, `${body.email} ${body.code}`].map((text) => keyedHash(settings, text));
-      await db.run("insert into sign_in_codes values ($1, $2, 0, now(), 'infinity')", hashes);
+      await db.run("insert into sign_in_codes values ($1, $2, 0, 0, now(), 'infinity')", hashes);
       return { body };
     },
     'POST /auth/sign-out': asNewUser,
