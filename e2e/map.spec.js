@@ -1,3 +1,4 @@
+import { offsetBy } from '@hopward/common/distance';
 import { addVenues } from '@hopward/server/features/venues/facts.js';
 import { times } from '@hopward/server/test/support/caller.js';
 import { addVenue } from '@hopward/server/test/support/records.js';
@@ -165,12 +166,18 @@ test('a restart without a network still shows the last list, which filters, and 
   await venueAt(api, 200, 0, { name: 'Late', hours: 'Fr 18:00-02:00', address: '云麦路1号' });
   await setClocks(api, app, FRIDAY_2310);
   await app.open();
-  await app.page.waitForFunction(() => localStorage['hopward.cache']?.includes('云麦路'));
+  await expect(app.text('2 places within 5 km')).toBeVisible();
+  // The newest answer on the phone is then an empty one.
+  await app.checkbox('Beer shop').click();
+  await app.tap('Show every type');
+  await app.page.waitForFunction(() => localStorage['hopward.cache']?.includes('"type":"shop"'));
   await app.goOffline();
   await app.page.reload();
 
   await expect(app.text(/^You're offline/)).toBeVisible();
   await app.tap('List');
+  await app.tap(/^Search radius/);
+  await app.radio('2 km').click();
   await expect(rowsOf(app)).toHaveCount(2);
   await app.checkbox('Open now').click();
   await expect(rowsOf(app)).toHaveText([/Open · until 02:00/]);
@@ -192,4 +199,17 @@ test('when the server fails, the old results stay and can be fetched again', asy
   await app.goOnline();
   await app.tap('Try again');
   await expect(app.text('1 place within 5 km')).toBeVisible();
+});
+
+test('distances follow someone who keeps walking', async ({ api, newPhone }) => {
+  await venueAt(api, 0, 900);
+  const at = (north) => ({ latitude: offsetBy(STANDING, 0, north).lat, longitude: STANDING.lng });
+  const app = await newPhone({ permissions: ['geolocation'], geolocation: at(0) });
+  await app.page.clock.install();
+  await app.open();
+  await app.tap('List');
+  await expect(rowsOf(app)).toContainText('900 m');
+  await app.page.context().setGeolocation(at(700));
+  await app.page.clock.fastForward(60_000);
+  await expect(rowsOf(app)).toContainText('200 m');
 });

@@ -53,6 +53,7 @@ const SPELLINGS = {
     '周一休息，周二至周日 17:00-次日00:00',
     'Closed Mondays; 5pm-12am',
     '周一休息 17:00-24:00',
+    '周一休息，每天 17:00-24:00',
     'Daily except Monday 5pm-12am',
     '17:00-24:00（周一除外）',
     'Monday - Closed; Tue-Sun 17:00-24:00',

@@ -77,6 +77,10 @@ const overlap = (a, b) => a.periods.some(([start, end]) => b.periods.some(([from
 
 /** The periods left once each rule for a day has replaced, or added to, those before it. */
 function settle(rules, dialect) {
+  // "周一休息，每天 18:00-02:00": outside OpenStreetMap's syntax, a day off also holds against a wider rule after it.
+  const staysOff = (off, i) =>
+    off.periods.length === 0 && rules.slice(i + 1).every(({ days }) => days.size > off.days.size);
+  if (dialect !== 'osm' && rules.some(staysOff)) return [];
   let standing = [];
   for (const rule of rules) {
     const survives = (earlier) =>

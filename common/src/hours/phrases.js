@@ -24,7 +24,7 @@ function onOneClock(first, last, { dialect, twelveHour }) {
   }
   // "5pm-12pm" is far more often a slip than a night that ends at noon.
   const endsNextMorning = end < start && end > hours(8) && !last.nextDay;
-  return endsNextMorning && (dialect !== 'osm' || first.saysHalf || Math.floor(end / 60) === 12) ? null : [start, end];
+  return endsNextMorning && (dialect !== 'osm' || first.saysHalf) ? null : [start, end];
 }
 
 function period(first, last, part, style) {

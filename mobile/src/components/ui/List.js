@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
 import { itemsOf } from '../../api';
 import { useClearance } from '../../hooks/useClearance';
+import { useFreshOnReturn } from '../../hooks/useFreshOnReturn';
 import { MARGIN, useColours } from '../../theme';
 import { Button } from './Button';
 import { Column } from './Layout';
-import { Unanswered, useFreshOnReturn } from './Loaded';
+import { Unanswered } from './Loaded';
 
 /** A screen's scrolling list. `header` scrolls with it, and `empty` stands in for no items. */
 export function List({ items, render, header, empty, footer, keyOf = (item) => item.id, bottom, ...rest }) {
@@ -43,7 +44,7 @@ function NextPage({ query }) {
 }
 
 /** A List on an infinite query, with endless scrolling, pull to refresh, and the states of Unanswered. */
-export function PagedList({ query, items = itemsOf(query.data), empty, ...rest }) {
+export function PagedList({ query, items = itemsOf(query.data), answered = Boolean(query.data), empty, ...rest }) {
   const [pulled, setPulled] = useState(false);
   useFreshOnReturn(query);
 
@@ -55,7 +56,7 @@ export function PagedList({ query, items = itemsOf(query.data), empty, ...rest }
   return (
     <List
       items={items}
-      empty={query.data ? empty : <Unanswered query={query} />}
+      empty={answered ? empty : <Unanswered query={query} />}
       footer={<NextPage query={query} />}
       onEndReached={() =>
         query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError && query.fetchNextPage()

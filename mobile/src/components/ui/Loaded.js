@@ -1,8 +1,7 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { messageOf } from '../../api';
+import { useFreshOnReturn } from '../../hooks/useFreshOnReturn';
 import { useGuestGate } from '../../hooks/useWrite';
 import { MARGIN, RADIUS, themed } from '../../theme';
 import { Card, Column, Row } from './Layout';
@@ -45,15 +44,6 @@ export function Unanswered({ query }) {
   if (error.status === 404) return <Notice icon="help-outline" title={t('kit.gone')} body={t('kit.goneBody')} />;
   const retry = { title: t('kit.retry'), onPress: query.refetch };
   return <Notice icon="alert-circle-outline" title={t('kit.failed')} body={messageOf(error)} action={retry} />;
-}
-
-/** Screens stay mounted under others, so a stale query is fetched again when its screen comes back. */
-export function useFreshOnReturn({ isStale, refetch }) {
-  const navigation = use(NavigationContext);
-  useEffect(
-    () => navigation?.addListener('focus', () => isStale && refetch({ cancelRefetch: false })),
-    [navigation, isStale, refetch],
-  );
 }
 
 /** Gives a query's answer to `children`, or shows why there is none. */

@@ -8,15 +8,16 @@ import { useSearch } from '../../screens/map/search';
 export function useVenueWords(venue) {
   const { t, i18n } = useTranslation();
   const origin = useSearch((search) => search.origin);
+  const user = useSearch((search) => search.user);
   const now = useNow();
   const metres = origin && (venue.distanceM ?? metresBetween(origin, venue));
-  const minutes = origin?.kind === 'user' ? walkMinutes(metres) : null;
+  const minutes = user && walkMinutes(origin?.kind === 'user' ? metres : metresBetween(user, venue));
   return {
     otherName: i18n.language === 'en' && venue.nameEn !== venue.name ? venue.nameEn : null,
     type: t(`venue.types.${venue.type}`),
     distance: origin && writeDistance(metres),
     from: origin && origin.kind !== 'user' ? t(`venue.from.${origin.kind}`, { city: origin[i18n.language] }) : null,
-    walk: minutes && t('venue.walk', { minutes }),
+    walk: minutes && origin?.kind === 'user' ? t('venue.walk', { minutes }) : null,
     opening: openingLine(venue.hours, now, minutes),
   };
 }

@@ -27,9 +27,9 @@ export const map = {
   searching: ['Searching…', '正在查找…'],
   found_one: ['1 place within {{radius}} km'],
   found_other: ['{{count}} places within {{radius}} km', '{{radius}} 公里内有 {{count}} 家'],
-  saved_zero: ['No results yet', '暂无结果'],
-  saved_one: ['1 place from your last search'],
-  saved_other: ['{{count}} places from your last search', '上次找到的 {{count}} 家'],
+  saved_zero: ['No saved places', '没有已保存的店'],
+  saved_one: ['1 saved place'],
+  saved_other: ['{{count}} saved places', '已保存的 {{count}} 家'],
   offline: ["You're offline. Hours and Navigate still work.", '网络未连接，营业状态和导航仍可使用。'],
   failed: ["Couldn't update the places.", '店铺信息更新失败。'],
   cannotDraw: [
@@ -51,6 +51,7 @@ export const map = {
   dropBeer: ['Stop looking for {{name}}', '不再只看{{name}}'],
   or: [' or ', '或'],
   nothing: {
+    saved: ['Nothing saved within {{radius}} km', '本机没有保存 {{radius}} 公里内的店'],
     radius: ['Nothing within {{radius}} km', '{{radius}} 公里内还没有店'],
     open: ['Nothing open within {{radius}} km', '{{radius}} 公里内没有正在营业的店'],
     later: ['Nothing open at {{time}} within {{radius}} km', '{{radius}} 公里内没有 {{time}} 营业的店'],

@@ -53,4 +53,5 @@ export const venue = {
   showDriver: ['Show the driver', '给司机看'],
   takeMe: ['Please take me to', '师傅，请带我去'],
   driverHint: ['It says “Please take me to”, with the name and address.', '把屏幕出示给司机即可。'],
+  addressNotSaved: ['The street address will show when there is a connection.', '联网后才能显示详细地址。'],
 };

@@ -6,7 +6,7 @@ import { Button, Chip, ChipRail, ChoiceField, closeSheet, openSheet } from '../.
 import { TYPE_ICONS } from '../../components/venues/VenuePicture';
 import { useNow } from '../../hooks/useNow';
 import { useColours } from '../../theme';
-import { chooseRadius, RADII_KM, radiusOf, toggleType, useSearch } from './search';
+import { chooseRadius, dropBeer, RADII_KM, radiusOf, toggleType, useSearch } from './search';
 
 const HOUR_MS = 3_600_000;
 
@@ -74,14 +74,7 @@ export function Filters() {
   return (
     <ChipRail>
       {beer && (
-        <Chip
-          floats
-          selected
-          icon="close"
-          title={beer.name}
-          label={t('map.dropBeer', beer)}
-          onPress={() => useSearch.setState({ beer: null })}
-        />
+        <Chip floats selected icon="close" title={beer.name} label={t('map.dropBeer', beer)} onPress={dropBeer} />
       )}
       <Chip
         floats

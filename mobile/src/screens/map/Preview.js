@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { VenueRow } from '../../components/venues/VenueRow';
-import { venueQuery } from '../venues/queries';
+import { useVenue } from '../venues/queries';
 
-/** A pin has all that Navigate needs, so the card opens at once; its picture and score follow. */
-export function Preview({ pin }) {
-  const { data } = useQuery(venueQuery(pin.id));
-  return <VenueRow venue={{ ...pin, photoUrl: data?.photoUrl, score: data?.score, address: data?.address }} floats />;
+/** A pin has all that Navigate needs, so its row shows at once; the picture, score and address follow. */
+export function Preview({ pin, floats }) {
+  const { data, error } = useVenue(pin.id);
+  return error?.status !== 404 && <VenueRow venue={{ ...data, ...pin }} floats={floats} />;
 }

@@ -22,7 +22,11 @@ import { useNearby } from './useNearby';
 
 const A_REAL_PAN_M = 150;
 
-const renderRow = (venue) => <VenueRow key={venue.id} venue={venue} />;
+const renderRow = (venue) => <VenueRow venue={venue} />;
+
+/** A new search starts the list from the top. The user's own walking does not. */
+const listKey = ({ frame, types, open, beer, origin }) =>
+  [frame.key, types, open, beer?.id, origin.kind === 'area' && origin.lat].join();
 
 function LocateButton({ state, ...rest }) {
   const { t } = useTranslation();
@@ -48,7 +52,7 @@ export function Results({ locating, onLocate, onPickCity }) {
   const search = useSearch();
   const now = useNow();
   const at = Date.parse(search.open) || now;
-  const nearby = useNearby(search, at, useIsFocused());
+  const nearby = useNearby(search, now, useIsFocused());
   const [mapFailed, onStatus] = useMapStatus();
   const [wantsList, setWantsList] = useState(false);
   const [selectedId, setSelectedId] = useState(null);
@@ -58,18 +62,22 @@ export function Results({ locating, onLocate, onPickCity }) {
   const showsList = wantsList || mapFailed;
   const pins = useMemo(() => (nearby.packed ? unpackPins(nearby.packed) : []), [nearby.packed]);
   const selected = showsList ? undefined : pins.find(({ id }) => id === selectedId);
-  const pannedTo =
-    pan?.origin === search.origin &&
-    pan.frame === search.frame &&
-    metresBetween(pan.centre, search.origin) > A_REAL_PAN_M &&
-    pan.centre;
+  const pannedTo = pan?.frame === search.frame && metresBetween(pan.centre, search.origin) > A_REAL_PAN_M && pan.centre;
   const located = search.origin.kind === 'user' && !pannedTo ? 'centred' : 'away';
   useBackButton(selected ? () => setSelectedId(null) : wantsList && (() => setWantsList(false)));
+
+  function panTo(centre) {
+    setPan({ centre, frame: search.frame });
+    setSelectedId(null);
+  }
 
   function pick(ids) {
     setSelectedId(ids.length === 1 ? ids[0] : null);
     if (ids.length > 1)
-      openSheet(t('map.atOneSpot', { total: ids.length }), pins.filter(({ id }) => ids.includes(id)).map(renderRow));
+      openSheet(
+        t('map.atOneSpot', { total: ids.length }),
+        pins.filter(({ id }) => ids.includes(id)).map((pin) => <Preview key={pin.id} pin={pin} />),
+      );
   }
   const measure =
     (edge) =>
@@ -87,20 +95,21 @@ export function Results({ locating, onLocate, onPickCity }) {
           padding={heights}
 
           onPick={pick}
-          onPan={(centre) => setPan({ centre, origin: search.origin, frame: search.frame })}
+          onPan={panTo}
           onStatus={onStatus}
         />
       </Layer>
 
       <Layer shown={showsList} style={[styles.list, { paddingTop: heights.top }]}>
         <PagedList
-          key={search.frame.key}
+          key={listKey(search)}
+          answered={nearby.total !== undefined}
           query={nearby.list}
           items={nearby.venues}
           render={renderRow}
           bottom={heights.bottom}
           header={mapFailed && <Banner icon="map-outline" text={t('map.cannotDraw')} />}
-          empty={showsList ? <NothingFound onPickCity={onPickCity} /> : null}
+          empty={showsList ? <NothingFound trouble={nearby.trouble} onPickCity={onPickCity} /> : null}
           testID="venue-list"
         />
       </Layer>
@@ -133,8 +142,8 @@ export function Results({ locating, onLocate, onPickCity }) {
           )}
         </View>
         <View style={[styles.dock, showsList && styles.solidDock, { paddingBottom: clearance + 10 }]}>
-          {selected && <Preview pin={selected} />}
-          {!showsList && nearby.total === 0 && <NothingFound floats onPickCity={onPickCity} />}
+          {selected && <Preview floats pin={selected} />}
+          {!showsList && nearby.total === 0 && <NothingFound floats trouble={nearby.trouble} onPickCity={onPickCity} />}
           <Filters />
         </View>
       </View>

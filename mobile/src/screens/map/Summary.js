@@ -5,16 +5,14 @@ import { useColours } from '../../theme';
 import { radiusOf, useSearch } from './search';
 
 /** Where the search is, how much it found, and whether that is up to date. */
-export function Summary({ nearby: { total, trouble, venues, retry }, onPickCity }) {
+export function Summary({ nearby: { total, trouble, retry }, onPickCity }) {
   const { t, i18n } = useTranslation();
   const colours = useColours();
   const search = useSearch();
   const { origin } = search;
   const place = origin.kind === 'city' ? origin[i18n.language] : t(`map.place.${origin.kind}`);
-  const loading = total === undefined && !trouble;
-  const found = trouble
-    ? t('map.saved', { count: venues.length })
-    : t('map.found', { count: total, radius: radiusOf(search) });
+  const loading = total === undefined;
+  const found = trouble ? t('map.saved', { count: total }) : t('map.found', { count: total, radius: radiusOf(search) });
   const line = loading ? t('map.searching') : found;
 
   return (
@@ -43,7 +41,7 @@ export function Summary({ nearby: { total, trouble, venues, retry }, onPickCity 
         </Row>
       </Card>
       {trouble === 'offline' && (
-        <Banner icon="cloud-offline-outline" text={t(venues.length > 0 ? 'map.offline' : 'kit.offline')} />
+        <Banner icon="cloud-offline-outline" text={t(total > 0 ? 'map.offline' : 'kit.offline')} />
       )}
       {trouble === 'failed' && (
         <Banner icon="alert-circle-outline" text={t('map.failed')} action={{ title: t('kit.retry'), onPress: retry }} />

@@ -31,7 +31,7 @@ export const useSearch = keptStore(
       city,
       types,
       chosenRadius,
-      wholeCity,
+      wholeCity: wholeCity && Boolean(city),
     }),
   },
 );
@@ -48,11 +48,18 @@ export function searchCity(picked) {
 }
 
 export const searchAroundUser = (user) =>
-  reframe('nearest', { user, origin: { ...user, kind: 'user' }, city: null, wholeCity: false });
+  reframe('nearest', {
+    user,
+    origin: { ...user, kind: 'user' },
+    city: null,
+    wholeCity: Boolean(useSearch.getState().beer),
+  });
 
 export const searchArea = (centre) => setState({ origin: { ...centre, kind: 'area' } });
 
-export const searchBeer = (beer) => reframe('nearest', { beer, open: null, wholeCity: true });
+export const searchBeer = (beer) => reframe('nearest', { beer, open: null, types: [], wholeCity: true });
+
+export const dropBeer = () => setState(({ city }) => ({ beer: null, wholeCity: Boolean(city) }));
 
 export const chooseRadius = (chosenRadius) => reframe('ring', { chosenRadius, wholeCity: false });
 

@@ -1,4 +1,5 @@
 import { metresBetween } from '@hopward/common/distance';
+import { useIsFocused } from '@react-navigation/native';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDevice } from '../../hooks/useDevice';
@@ -6,6 +7,7 @@ import { searchAroundUser, useSearch } from './search';
 
 const FIX_WITHIN_MS = 8000;
 const RECENT_MS = 5 * 60_000;
+const FOLLOW_EVERY_MS = 60_000;
 const WORTH_A_NEW_SEARCH_M = 40;
 
 const orNullAfter = (ms, promise) =>
@@ -22,11 +24,13 @@ function refine(user) {
   useSearch.setState({ user, ...(follows && { origin: { ...user, kind: 'user' } }) });
 }
 
-/** Finds the user. `onFailure` is told why that did not work: denied, off or slow. */
+/** Finds the user. `onFailure` is told why that did not work: denied, off or slow; and null once that is mended. */
 export function useLocating(onFailure) {
   const { location } = useDevice();
   const [status, setStatus] = useState('starting');
+  const inView = useIsFocused();
   const attempts = useRef(0);
+  const lastFailure = useRef(null);
 
   /** Gives the reason when there is no position. */
   async function find(permission, found) {
@@ -54,6 +58,7 @@ export function useLocating(onFailure) {
     setStatus('searching');
     const failure = await find(permission, (user) => (stillWanted() ? searchAroundUser(user) : refine(user)));
     if (attempt === attempts.current) setStatus('idle');
+    lastFailure.current = failure;
     if (failure && stillWanted()) report(failure);
   }
 
@@ -65,12 +70,32 @@ export function useLocating(onFailure) {
       if (!city && (!origin || onlineManager.isOnline())) onFailure(failure);
     });
   });
-  const comeBack = useEffectEvent(async () => useSearch.getState().user && find(await location.permission(), refine));
+
+  /** Follows a user who has been found, and finds one who has just allowed it in the system's settings. */
+  const keepUp = useEffectEvent(async () => {
+    const permission = await location.permission();
+    if (useSearch.getState().user) return find(permission, refine);
+    const wasBarred = lastFailure.current === 'denied' || lastFailure.current === 'off';
+    if (!wasBarred || permission !== 'granted' || !(await location.isSwitchedOn())) return;
+    onFailure(null);
+    centreOnUser(permission, onFailure);
+  });
 
   useEffect(() => {
     location.permission().then((permission) => start(permission));
-    return focusManager.subscribe((focused) => focused && comeBack());
   }, [location]);
+
+  useEffect(() => {
+    if (!inView) return;
+    const look = () => focusManager.isFocused() && keepUp();
+    const [first, again] = [setTimeout(look), setInterval(look, FOLLOW_EVERY_MS)];
+    const stopWatching = focusManager.subscribe(look);
+    return () => {
+      clearTimeout(first);
+      clearInterval(again);
+      stopWatching();
+    };
+  }, [inView]);
 
   return { status, locate: async () => centreOnUser(await location.askPermission(), onFailure) };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Loaded, Page, Screen, Text } from '../../components/ui';
+import { Banner, Card, Loaded, Page, Screen, Text } from '../../components/ui';
 import { fullAddress } from '../../lib/venueWords';
 import { useVenue } from './queries';
 
@@ -12,6 +12,7 @@ export function DriverScreen({ route }) {
       <Loaded query={useVenue(route.params.id)}>
         {(venue) => (
           <Page>
+            {venue.address === undefined && <Banner icon="cloud-offline-outline" text={t('venue.addressNotSaved')} />}
             <Card style={styles.card}>
               <Text tone="amberText" style={styles.request}>
                 {t('venue.takeMe', { lng: 'zh' })}

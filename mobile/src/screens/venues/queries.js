@@ -1,8 +1,8 @@
-import { unpackPins } from '@hopward/common/pins';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { api, itemsOf, paged, single } from '../../api';
-import { KEPT, queryClient, refresh } from '../../queryClient';
+import { api, paged, single } from '../../api';
+import { KEPT, refresh } from '../../queryClient';
+import { savedVenue } from './saved';
 
 export const nearbyQuery = (params) => ({ ...paged(['venues', 'list', params], '/venues', params), ...KEPT });
 
@@ -21,31 +21,10 @@ export const venueReviewsQuery = (id) => ({
   ...KEPT,
 });
 
-const answers = (kind) =>
-  queryClient
-    .getQueryCache()
-    .findAll({ queryKey: ['venues', kind], predicate: ({ state }) => Boolean(state.data) })
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-
-/** The newest `list` or `pins` on the phone, among the searches for the same beer or for none. */
-export const lastAnswer = (kind, beer) => answers(kind).find(({ queryKey }) => queryKey[2].beer === beer)?.state;
-
-function amongResults(id) {
-  for (const [kind, venuesOf] of [
-    ['list', itemsOf],
-    ['pins', unpackPins],
-  ]) {
-    for (const { state } of answers(kind)) {
-      const venue = venuesOf(state.data).find((each) => each.id === id);
-      if (venue) return { ...venue, distanceM: undefined };
-    }
-  }
-}
-
 /** A venue's query. Until the server answers, its data is what a search already told the phone. */
 export function useVenue(id) {
   const query = useQuery(venueQuery(id));
-  const known = useMemo(() => amongResults(Number(id)), [id]);
+  const known = useMemo(() => savedVenue(Number(id)), [id]);
   return { ...query, data: query.data ?? known };
 }
 
