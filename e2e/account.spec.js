@@ -96,3 +96,21 @@ test('notifications are switched off, and the account deleted, in Settings', asy
   await expect(app.toast).toContainText('Your account has been deleted');
   expect((await user.get('/me')).status).toBe(401);
 });
+
+test('when the session has expired, Save leads to Sign in and back to the draft', async ({ api, app }) => {
+  await app.open(`/venues/${(await venueAt(api, 0, 0)).id}/review`, {
+    as: await api.signIn({ email: 'mei@example.com' }),
+  });
+  for (const aspect of ASPECTS) await app.radio(`${aspect}, 3 out of 5`).click();
+  await app.field('What was it like?').fill('Still here');
+  await api.db.run('delete from sessions');
+  await app.tap('Save');
+  await app.field('E-mail address').fill('mei@example.com');
+  await app.tap('Send code');
+  await app.field('6-digit code').waitFor();
+  await app.field('6-digit code').fill(api.lastCode());
+  await app.tap('Sign in');
+  await expect(app.field('What was it like?')).toHaveValue('Still here');
+  await app.tap('Save');
+  await expect(app.toast).toContainText('Review saved');
+});

@@ -1,7 +1,9 @@
+const { dirname } = require('node:path');
+
 const on = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  rootDir: __dirname,
+  rootDir: dirname(require.resolve('./package.json')),
   testMatch: ['<rootDir>/test/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeModules.js'],
 });

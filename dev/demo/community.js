@@ -79,7 +79,7 @@ export async function addDemoCommunity(given, { random, now, people, drinker }) 
     const others = random.some(people.toSpliced(i, 1), 6);
     if (inDays) post.meetupAt = new Date(fromChinaLocal(`${chinaDay(addDays(now, inDays))}T19:30`));
     const { id } = await createPost(parts, people[i], post);
-    for (const [n, text] of replies.entries()) await addComment(parts, id, { id: others.at(-1 - n) }, text);
+    for (const [n, text] of replies.entries()) await addComment(parts, id, { id: others.at(-1 - n) }, { text });
     for (const userId of others.slice(0, random.whole(1, 6))) await likePost(parts.db, id, userId, true);
     for (const userId of others.slice(0, joiners)) await joinMeetup(parts, id, { id: userId });
     for (const userId of others.slice(0, reports))

@@ -1,6 +1,6 @@
 import { create } from 'axios';
 import { i18n } from './i18n';
-import { forgetSession, useSession } from './state/session';
+import { expireSession, useSession } from './state/session';
 
 /** Its `message` is fit to show. `status` is undefined when the server was never heard from. */
 export class ApiError extends Error {
@@ -31,7 +31,7 @@ api.interceptors.response.use(
   (cause) => {
     const error = new ApiError(cause);
     const sentCurrentToken = cause.config?.headers.Authorization === `Bearer ${useSession.getState().token}`;
-    if (error.code === 'signed_out' && sentCurrentToken) forgetSession();
+    if (error.code === 'signed_out' && sentCurrentToken) expireSession();
     throw error;
   },
 );

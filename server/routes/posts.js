@@ -42,7 +42,7 @@ export function postRoutes(parts) {
   });
 
   router.post('/posts/:id/comments', signedIn, async (req, res) => {
-    res.status(201).json(await addComment(parts, req.params.id, req.user, valid(comment, req.body).text));
+    res.status(201).json(await addComment(parts, req.params.id, req.user, valid(comment, req.body)));
   });
 
   router.delete(

@@ -50,6 +50,8 @@ test('redeeming takes points and stock together, and cancelling gives both back 
   const product = await addProduct(operator, { store: 'points', pointsCost: 50 });
   const buyer = await shopper(api, { points: 70 });
   const standing = async () => [(await buyer.ok.get('/me')).points, await stockOf(product)];
+  const atOldPrice = { items: [{ productId: product.id }], addressId: buyer.addressId, totalPoints: 5 };
+  assert.equal((await buyer.post('/orders', atOldPrice)).body.error.code, 'price_changed');
   assert.deepEqual(await tally(times(4, () => buyer.order(product))), { 201: 1, 409: 3 });
   assert.deepEqual(await standing(), [20, 9]);
   const [{ id, status }] = (await buyer.ok.get('/orders')).items;

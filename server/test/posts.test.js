@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addDays } from 'date-fns';
 import { everyItem, tally, times } from './support/caller.js';
@@ -98,4 +99,19 @@ test('three different people hide a post, and cannot hide it again once it is re
   await operator.ok.patch(`/admin/posts/${id}`, { status: 'visible' });
   await reportBy(a, b, c);
   assert.deepEqual([await status(), (await operator.ok.get('/admin/reports')).items], [200, []]);
+});
+
+test('a post or a comment sent again under its own id is stored once', async () => {
+  const [author, other] = await crowd(2);
+  const [id, comment] = [randomUUID(), { id: randomUUID(), text: 'Once' }];
+  await Promise.all(times(3, () => addPost(author, { id })));
+  await Promise.all(times(3, () => other.ok.post(`/posts/${id}/comments`, comment)));
+  assert.deepEqual(
+    (await guest.ok.get(`/posts?author=${author.id}`)).items.map(({ commentCount }) => commentCount),
+    [1],
+  );
+  assert.deepEqual(
+    await tally([other.post('/posts', { id, title: 'Mine' }), author.post(`/posts/${id}/comments`, comment)]),
+    { 404: 2 },
+  );
 });

@@ -23,7 +23,11 @@ const recipe = z
     says('Must be below the original gravity', '须低于初始比重', 'finalGravity'),
   );
 
+// With an id of the sender's choosing, sending again after a lost reply stores nothing new.
+const ownId = id.optional();
+
 const plain = z.object({
+  id: ownId,
   topic: z.enum(TOPICS).default('general'),
   title: text({ max: 60 }),
   body: orElse(text({ max: 5000 }), ''),
@@ -41,7 +45,7 @@ const BY_TOPIC = new Map([
 /** The schema of a post on this topic. */
 export const postOn = (topic) => BY_TOPIC.get(topic) ?? plain;
 
-export const comment = z.object({ text: text({ max: 500 }) });
+export const comment = z.object({ id: ownId, text: text({ max: 500 }) });
 
 export const report = z.object({
   targetType: z.literal('post').default('post'),

@@ -25,6 +25,8 @@ export const orderRequest = z.object({
     .min(1)
     .max(ORDER_LIMITS.lines),
   addressId: id,
+  /** The points that the buyer was shown. They are taken at once, so a changed cost refuses the order. */
+  totalPoints: optional(integer({ min: 0, max: 2e9 })),
 });
 
 const REQUIRED = ['Required', '此项必填'];

@@ -1,7 +1,7 @@
 import { SHEET_LIMITS } from '@hopward/common/sheets';
 import { says } from '@hopward/common/validation';
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { z } from 'zod';
 import { api } from '../api';
 import { Action } from './Action';
@@ -89,17 +89,25 @@ function Report({ report }) {
 export function SheetImport({ title, path, columns, fields = {}, children }) {
   const [checked, setChecked] = useState(null);
 
+  // A check that comes back after the form has changed is about another file or datum.
+  const changes = useRef(0);
+
+  function forget() {
+    changes.current++;
+    setChecked(null);
+  }
+
   async function send(values, options) {
+    const before = changes.current;
     const report = await api.postForm(path, { ...values, ...options }, { timeout: 0 });
-    setChecked({ values, report });
+    if (before === changes.current || report.written) setChecked({ values, report });
   }
   const { report, values } = checked ?? {};
-  const changes = report && report.added + report.updated;
 
   return (
     <Page title={title}>
       <p className="note">{columns}</p>
-      <div onChange={() => setChecked(null)}>
+      <div onChange={forget}>
         <Form
           schema={z.object({ file, ...fields })}
           initialValues={{
@@ -123,7 +131,7 @@ export function SheetImport({ title, path, columns, fields = {}, children }) {
         <>
           <header>
             <h2>{report.written ? 'Imported' : 'Nothing has changed yet'}</h2>
-            {!report.written && changes > 0 && (
+            {!report.written && report.added + report.updated > 0 && (
               <Action kind="primary" done="Imported" run={() => send(values, { skipInvalid: report.refused > 0 })}>
                 {report.refused > 0 ? 'Import the good rows' : 'Import'}
               </Action>

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDraftGuard, useForm } from '../hooks/useForm';
 import { Field, Footer, IconButton, Input, Row } from './ui';
@@ -16,12 +18,21 @@ function rowsFor(text) {
 /** The box under comments or a chat. Its text is cleared only once `onSend` has succeeded. */
 export function SendBar({ label, schema, onSend, leading }) {
   const { t } = useTranslation();
+  const attempt = useRef(null);
   const form = useForm({
     schema,
     initialValues: { text: '' },
-    async save(values, { resetForm }) {
-      await onSend(values);
-      resetForm();
+    async save({ text }, { setFormikState }) {
+      // The same words sent again after a lost reply keep their id, so they are stored once.
+      if (attempt.current?.text !== text) attempt.current = { id: randomUUID(), text };
+      await onSend(attempt.current);
+      attempt.current = null;
+      // What was typed meanwhile stays.
+      setFormikState((state) => ({
+        ...state,
+        submitCount: 0,
+        values: { text: state.values.text.replace(text, '').trimStart() },
+      }));
     },
   });
   useDraftGuard(form);

@@ -1,6 +1,7 @@
 import { check, inLanguage } from '@hopward/common/validation';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { getIn, setIn, useFormik } from 'formik';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askFirst } from '../components/ui/askFirst';
 import { toast } from '../components/ui/Toasts';
@@ -15,18 +16,28 @@ function showRefusal(error, values, formik) {
   toast(fields[0][1], 'danger');
 }
 
-/** Formik, checked by the schema that the server uses, behind the write gate. `save` gets the parsed values. */
-export function useForm({ schema, initialValues, save, ...gate }) {
+/**
+ * Formik, checked by the schema that the server uses, behind the write gate. `save` gets the parsed values, and then
+ * `leave` gets its result, unless the user has left already.
+ */
+export function useForm({ schema, initialValues, save, leave, ...gate }) {
   const { t, i18n } = useTranslation();
-  const [onSubmit] = useWrite((values, formik) => save(check(schema, values).data, formik), {
-    ...gate,
-    onError: showRefusal,
-  });
+  const navigation = useNavigation();
+  const saved = useRef(false);
+
+  async function write(values, formik) {
+    const result = await save(check(schema, values).data, formik);
+    if (!leave || !navigation.isFocused()) return;
+    saved.current = true;
+    leave(result);
+  }
+  const [onSubmit] = useWrite(write, { ...gate, onError: showRefusal });
   const validate = (values) => nested(inLanguage(check(schema, values).problems ?? {}, i18n.language));
   const formik = useFormik({ initialValues, validate, onSubmit });
 
   return {
     ...formik,
+    isSaved: () => saved.current,
     submit() {
       // The field at fault may be scrolled out of sight.
       if (check(schema, formik.values).problems) toast(t('kit.checkFields'), 'danger');
@@ -45,9 +56,9 @@ export function useForm({ schema, initialValues, save, ...gate }) {
 export function useDraftGuard(form) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  usePreventRemove(form.dirty && !form.isSubmitting, ({ data }) =>
-    askFirst({ title: t('kit.discardTitle'), action: t('kit.discard'), cancel: t('kit.keepEditing') }, () =>
-      navigation.dispatch(data.action),
-    ),
-  );
+  usePreventRemove(form.dirty, ({ data }) => {
+    const proceed = () => navigation.dispatch(data.action);
+    if (form.isSaved()) proceed();
+    else askFirst({ title: t('kit.discardTitle'), action: t('kit.discard'), cancel: t('kit.keepEditing') }, proceed);
+  });
 }

@@ -34,7 +34,7 @@ export function useWrite(write, { forGuests = false, worksOffline = false, onErr
     try {
       await write(...args);
     } catch (error) {
-      onError(error, ...args);
+      if (error.code !== 'signed_out' || isSignedIn()) onError(error, ...args);
     }
     running.current = false;
     setBusy(false);

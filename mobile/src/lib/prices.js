@@ -1,4 +1,4 @@
-import { writeYuan } from '@hopward/common/money';
+import { totalOf, writeYuan } from '@hopward/common/money';
 import { i18n } from '../i18n';
 
 export function writePrice(fen, points) {
@@ -6,8 +6,4 @@ export function writePrice(fen, points) {
   return fen ? writeYuan(fen) : i18n.t('shop.free');
 }
 
-/** What products, each with its `qty`, come to. */
-export const writeTotal = (lines) =>
-  writePrice(
-    ...['priceFen', 'pointsCost'].map((price) => lines.reduce((sum, line) => sum + line.qty * line[price], 0)),
-  );
+export const writeTotal = (lines) => writePrice(totalOf(lines, 'priceFen'), totalOf(lines, 'pointsCost'));

@@ -1,11 +1,14 @@
 import { create } from 'zustand';
 import { persistOptions, queryClient } from '../queryClient';
-import { emptyPersonalStores } from './keptStore';
+import { emptyPersonalStores, keptStore } from './keptStore';
 
 const KEY = 'hopward.session';
 const GUEST = { token: null, userId: null };
 
 export const useSession = create(() => GUEST);
+
+/** Whose the personal stores are. It outlasts an expired session, so that their waiting edits do too. */
+const useOwner = keptStore('owner', { id: null }, { personal: true });
 
 /** Null for a guest. */
 export const useUserId = () => useSession((session) => session.userId);
@@ -23,9 +26,18 @@ export const keepSessionIn = (secureStore) =>
   );
 
 export function beginSession({ token, user }) {
+  if (useOwner.getState().id !== user.id) emptyPersonalStores();
   queryClient.setQueryData(['me'], user);
   useSession.setState({ token, userId: user.id });
   queryClient.invalidateQueries();
+}
+
+/** The server no longer knows the token. What is on screen stays, so that a draft survives signing in again. */
+export function expireSession() {
+  useOwner.setState({ id: useSession.getState().userId });
+  useSession.setState(GUEST);
+  queryClient.removeQueries({ type: 'inactive' });
+  queryClient.resetQueries({ queryKey: ['me'] });
 }
 
 /** Leaves nothing of the account on the phone. */

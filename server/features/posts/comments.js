@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { paginate } from '../../lib/paging.js';
 import { found } from '../../lib/refusal.js';
 import { authorOf } from '../accounts/users.js';
@@ -13,20 +14,23 @@ export async function commentsOn(db, postId, userId, page) {
   return paginate(db, { sql, values: [userId, postId], direction: 'asc' }, page);
 }
 
-export async function addComment(parts, postId, user, text) {
-  const [post, comment] = await withPost(parts.db, postId, user.id, async (tx, locked) => {
-    await checkNotBlocked(tx, locked.userId, user.id);
-    const values = [postId, user.id, text, parts.clock.now()];
-    return [
-      locked,
-      await tx.one(
-        `insert into comments as c (post_id, user_id, text, created_at) values ($1, $2, $3, $4) returning ${COMMENT}`,
-        values,
-      ),
-    ];
+export async function addComment(parts, postId, user, { id = randomUUID(), text }) {
+  const { comment, tell } = await withPost(parts.db, postId, user.id, async (tx, post) => {
+    await checkNotBlocked(tx, post.userId, user.id);
+    const isNew = await tx.run('insert into comments values ($1, $2, $3, $4, $5) on conflict do nothing', [
+      id,
+      postId,
+      user.id,
+      text,
+      parts.clock.now(),
+    ]);
+    return {
+      comment: found(await tx.one(`select ${COMMENT} from comments c where id = $1 and user_id = $2`, [id, user.id])),
+      tell: isNew && post.userId !== user.id && post.userId,
+    };
   });
-  if (post.userId !== user.id)
-    await notify(parts, post.userId, {
+  if (tell)
+    await notify(parts, tell, {
       en: [`${user.nickname} commented`, text],
       zh: [`${user.nickname} 评论了你的帖子`, text],
     });

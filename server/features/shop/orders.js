@@ -1,3 +1,4 @@
+import { totalOf } from '@hopward/common/money';
 import { addMinutes } from 'date-fns/addMinutes';
 import { paginate } from '../../lib/paging.js';
 import { found, invalid, Refusal } from '../../lib/refusal.js';
@@ -39,8 +40,7 @@ export function searchOrders(db, { q, status, ...page }) {
 
 /** Stores an order of `{ id, title, qty, priceFen, pointsCost }` lines, and gives its id. One that costs no money is paid. */
 export async function insertOrder(tx, order, lines) {
-  const sum = (price) => lines.reduce((total, line) => total + line.qty * (line[price] ?? 0), 0);
-  const [totalFen, totalPoints] = [sum('priceFen'), sum('pointsCost')];
+  const [totalFen, totalPoints] = [totalOf(lines, 'priceFen'), totalOf(lines, 'pointsCost')];
   const due =
     totalFen > 0
       ? { status: 'pending_payment', payBy: addMinutes(order.createdAt, MINUTES_TO_PAY) }
@@ -64,7 +64,7 @@ export async function insertOrder(tx, order, lines) {
 }
 
 /** Takes the stock, and any points, in one transaction. The same `idempotencyKey` again gives the same order. */
-export const placeOrder = (parts, userId, { items, addressId, idempotencyKey }) =>
+export const placeOrder = (parts, userId, { items, addressId, totalPoints, idempotencyKey }) =>
   parts.db.transaction(async (tx) => {
     const user = await lockUser(tx, userId);
     const requestHash = sha256(JSON.stringify([items, addressId]));
@@ -85,6 +85,13 @@ export const placeOrder = (parts, userId, { items, addressId, idempotencyKey }) 
 
     const address = await copyOfAddress(tx, addressId, userId);
     const lines = await buyableLines(tx, user, items);
+    if (totalPoints !== null && totalPoints !== totalOf(lines, 'pointsCost'))
+      throw new Refusal(
+        409,
+        'price_changed',
+        'The price has changed. Check it and try again.',
+        '价格有变动，请确认后重试',
+      );
     const forMoney = lines.filter(({ priceFen }) => priceFen).map(({ id }) => id);
     if (forMoney.length > 0) {
       if (forMoney.length < lines.length)

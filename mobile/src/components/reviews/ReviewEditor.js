@@ -23,8 +23,8 @@ function ReviewForm({ subject: { name, myReview }, aspects, schema, save }) {
     async save(review) {
       const points = await save(review);
       toast(points ? t('review.savedWithPoints', { points }) : t('review.saved'));
-      navigation.goBack();
     },
+    leave: navigation.goBack,
   });
   useDraftGuard(form);
 

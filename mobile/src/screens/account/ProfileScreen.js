@@ -17,8 +17,8 @@ function ProfileForm({ me: { nickname, avatarUrl } }) {
       await changeAccount(change);
       // The name and picture stand beside everything the user wrote.
       queryClient.invalidateQueries();
-      navigation.goBack();
     },
+    leave: navigation.goBack,
   });
   useDraftGuard(form);
 

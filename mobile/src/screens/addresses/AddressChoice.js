@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Loaded, Menu, MenuRow, Section } from '../../components/ui';
+import { Button, Loaded, Menu, MenuRow, Section, toast } from '../../components/ui';
+import { i18n } from '../../i18n';
 import { addressesQuery } from './queries';
 
 /** An address as the props of a row. */
@@ -24,6 +25,12 @@ export function useAddressChoice() {
     onChange: (id) => setChoice({ chosen: id }),
     onAdd: () => setChoice({ chosen: value, beforeAdding: ids }),
   };
+}
+
+/** Says so when there is none. */
+export function hasAddress({ value }) {
+  if (!value) toast(i18n.t('address.needed'), 'danger');
+  return Boolean(value);
 }
 
 export function AddressChoice({ query, value, onChange, onAdd }) {

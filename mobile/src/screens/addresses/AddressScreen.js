@@ -15,7 +15,8 @@ function AddressForm({ address = BLANK }) {
   const form = useForm({
     schema: addressForm,
     initialValues: address,
-    save: (values) => saveAddress(address.id, values).then(navigation.goBack),
+    save: (values) => saveAddress(address.id, values),
+    leave: navigation.goBack,
   });
   useDraftGuard(form);
   return (

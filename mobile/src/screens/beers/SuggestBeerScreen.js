@@ -9,7 +9,8 @@ export function SuggestBeerScreen({ route, navigation }) {
   const form = useForm({
     schema: beerSuggestion,
     initialValues: { name: '', brewery: '', photoUrl: null, ...route.params },
-    save: async (suggestion) => navigation.replace('Beer', { id: (await suggestBeer(suggestion)).id }),
+    save: suggestBeer,
+    leave: ({ id }) => navigation.replace('Beer', { id }),
   });
   useDraftGuard(form);
 

@@ -83,7 +83,7 @@ function Conversation({ chat: { id: chatId, other } }) {
         <SendBar
           label={t('chat.message')}
           schema={messageText}
-          onSend={({ text }) => sendMessage({ chatId, text })}
+          onSend={(message) => sendMessage({ ...message, chatId })}
           leading={<IconButton icon="image-outline" label={t('chat.sendPhoto')} busy={uploading} onPress={sendPhoto} />}
         />
       )}

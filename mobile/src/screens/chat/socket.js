@@ -1,18 +1,22 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { create } from 'zustand';
 import { api, isPassing } from '../../api';
 import { useOnline } from '../../hooks/useOnline';
 import { keepConnected } from '../../lib/keepConnected';
 import { refresh } from '../../queryClient';
+import { keptStore } from '../../state/keptStore';
 import { useSession } from '../../state/session';
 import { chatsQuery } from './queries';
 
 const ACK_WITHIN_MS = 15_000;
 
 /** `received` came over the socket. `unsent` waits for its acknowledgement, or has a `failure`. */
-export const useLive = create(() => ({ received: [], unsent: [], connections: 0 }));
+export const useLive = keptStore(
+  'chat',
+  { received: [], unsent: [], connections: 0 },
+  { personal: true, partialize: ({ unsent }) => ({ unsent: unsent.filter(({ failure }) => !failure) }) },
+);
 
 const { getState, setState } = useLive;
 
@@ -63,8 +67,6 @@ export function useChatSocket() {
   const { language } = useTranslation().i18n;
   const token = useSession((session) => session.token);
   const online = useOnline();
-
-  useEffect(() => () => setState({ received: [], unsent: [] }), [token]);
 
   useEffect(() => {
     if (!token || !online) return;

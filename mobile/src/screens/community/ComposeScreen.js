@@ -1,6 +1,7 @@
 import { chinaDay, fromChinaLocal } from '@hopward/common/chinaTime';
 import { POST_PHOTOS, postOn, TOPICS } from '@hopward/common/schemas/post';
 import { addDays } from 'date-fns/addDays';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceField, Field, Page, PhotoField, Row, Screen, TextField } from '../../components/ui';
@@ -9,6 +10,7 @@ import { useDraftGuard, useForm } from '../../hooks/useForm';
 import { createPost } from './queries';
 
 const blankPost = () => ({
+  id: randomUUID(),
   title: '',
   body: '',
   photoUrls: [],
@@ -74,7 +76,8 @@ export function ComposeScreen({ route, navigation }) {
   const form = useForm({
     schema: postOn(topic),
     initialValues,
-    save: async (post) => navigation.replace('Post', { id: (await createPost({ ...post, topic })).id }),
+    save: (post) => createPost({ ...post, topic }),
+    leave: ({ id }) => navigation.replace('Post', { id }),
   });
   useDraftGuard(form);
 

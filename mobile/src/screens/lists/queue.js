@@ -35,7 +35,7 @@ async function sendQueue() {
       (error) => error,
     );
     // Signing out meanwhile empties the queue.
-    if (edit !== nextEdit() || (refusal && isPassing(refusal))) return;
+    if (edit !== nextEdit() || (refusal && (isPassing(refusal) || refusal.status === 401))) return;
     if (refusal) showFailure(refusal);
     // An answer that is on its way may be from before this edit.
     queryClient.cancelQueries({ queryKey });
@@ -53,15 +53,16 @@ let sending;
 export function useListSync() {
   const edits = useQueue((queue) => queue.edits);
   const online = useOnline();
-  useQuery({ ...listsQuery, enabled: Boolean(useUserId()) });
+  const signedIn = Boolean(useUserId());
+  useQuery({ ...listsQuery, enabled: signedIn });
 
   useEffect(() => {
-    if (!online || edits.length === 0) return;
+    if (!online || !signedIn || edits.length === 0) return;
     const send = () => (sending ??= sendQueue().finally(() => (sending = undefined)));
     const timer = setInterval(send, RETRY_MS);
     send();
     return () => clearInterval(timer);
-  }, [online, edits]);
+  }, [online, signedIn, edits]);
 }
 
 /** A query whose data is the user's lists. `waiting` is true while edits wait for a connection. */
@@ -69,5 +70,10 @@ export function useLists() {
   const { saved, edits } = useQueue();
   const online = useOnline();
   const query = useQuery(listsQuery);
-  return { ...query, data: saved ? edits.reduce(applyEdit, saved) : undefined, waiting: !online && edits.length > 0 };
+  const userId = useUserId();
+  return {
+    ...query,
+    data: userId && saved ? edits.reduce(applyEdit, saved) : undefined,
+    waiting: !online && edits.length > 0,
+  };
 }

@@ -1,12 +1,14 @@
+import { totalOf } from '@hopward/common/money';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isPassing } from '../../api';
 import { Button, Loaded, Notice, Page, Screen, toast } from '../../components/ui';
 import { showFailure, useWrite } from '../../hooks/useWrite';
 import { writePrice, writeTotal } from '../../lib/prices';
-import { AddressChoice, useAddressChoice } from '../addresses/AddressChoice';
+import { AddressChoice, hasAddress, useAddressChoice } from '../addresses/AddressChoice';
 import { Bill } from './Bill';
 import { cartQuery, payOrder, placeOrder, productQuery } from './queries';
 
@@ -14,16 +16,24 @@ function Checkout({ lines: current }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const address = useAddressChoice();
-  // One key and one set of lines for the whole visit: a retry after a timeout, when the cart is already empty, finds its order.
-  const [{ key, lines }] = useState(() => ({ key: randomUUID(), lines: current }));
+  const [key] = useState(randomUUID);
+  // The lines hold still while an attempt is unanswered: its retry, when the cart is already empty, must find the same order.
+  const [sent, setSent] = useState(null);
+  const lines = sent ?? current;
   const total = writeTotal(lines);
 
   const [place, busy] = useWrite(async () => {
-    if (!address.value) return toast(t('address.needed'), 'danger');
-    const order = await placeOrder(
-      { items: lines.map(({ id, qty }) => ({ productId: id, qty })), addressId: address.value },
-      key,
-    );
+    if (!hasAddress(address)) return;
+    setSent(lines);
+    const request = {
+      items: lines.map(({ id, qty }) => ({ productId: id, qty })),
+      addressId: address.value,
+      totalPoints: totalOf(lines, 'pointsCost'),
+    };
+    const order = await placeOrder(request, key).catch((error) => {
+      if (!isPassing(error)) setSent(null);
+      throw error;
+    });
     if (order.status === 'pending_payment') {
       if (writePrice(order.totalFen) === total) await payOrder(order.id).catch(showFailure);
       else toast(t('shop.priceChanged'), 'danger');

@@ -1,8 +1,8 @@
 import { application } from '@hopward/common/schemas/tasting';
 import { useTranslation } from 'react-i18next';
-import { Button, Page, Screen, TextField, toast } from '../../components/ui';
+import { Button, Page, Screen, TextField } from '../../components/ui';
 import { useDraftGuard, useForm } from '../../hooks/useForm';
-import { AddressChoice, useAddressChoice } from '../addresses/AddressChoice';
+import { AddressChoice, hasAddress, useAddressChoice } from '../addresses/AddressChoice';
 import { applyFor } from './queries';
 
 const schema = application.pick({ reason: true });
@@ -13,17 +13,22 @@ export function ApplyScreen({ route, navigation }) {
   const form = useForm({
     schema,
     initialValues: { reason: '' },
-    async save({ reason }) {
-      if (!address.value) return toast(t('address.needed'), 'danger');
-      await applyFor(route.params.id, { reason, addressId: address.value });
-      navigation.goBack();
-    },
+    save: ({ reason }) => applyFor(route.params.id, { reason, addressId: address.value }),
+    leave: navigation.goBack,
   });
   useDraftGuard(form);
 
   return (
     <Screen title={t('tasting.apply')}>
-      <Page footer={<Button title={t('tasting.send')} busy={form.isSubmitting} onPress={form.submit} />}>
+      <Page
+        footer={
+          <Button
+            title={t('tasting.send')}
+            busy={form.isSubmitting}
+            onPress={() => hasAddress(address) && form.submit()}
+          />
+        }
+      >
         <TextField multiline label={t('tasting.reason')} hint={t('tasting.reasonHint')} {...form.field('reason')} />
         <AddressChoice {...address} />
       </Page>
