@@ -1,6 +1,6 @@
 // Made-up names, each as [Chinese, English].
 
-export const pairs = (list) => list.split(',').map((entry) => entry.trim().split(/(?<=^\S+) /));
+const pairs = (list) => list.split(',').map((entry) => entry.trim().split(/(?<=^\S+) /));
 
 export const VENUE_NAMES =
   pairs(`麦浪 Barley Wave, 半醒 Half Awake, 梧桐 Plane Tree, 晚风 Night Breeze, 石库门 Stone Gate, 三巡 Third Round,

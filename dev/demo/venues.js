@@ -9,7 +9,7 @@ import { createSketch } from './sketch.js';
 const VENUES_IN = { 上海: 104, 北京: 26, 成都: 20 };
 const AREA_CODES = { 上海: '021', 北京: '010', 成都: '028' };
 
-export const HOURS = {
+const HOURS = {
   bar: [
     '周一至周日 18:00-次日02:00',
     'Su-Th 17:00-01:00; Fr,Sa 17:00-03:00',

@@ -3,7 +3,7 @@ import { i18n } from './i18n';
 import { expireSession, useSession } from './state/session';
 
 /** Its `message` is fit to show. `status` is undefined when the server was never heard from. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(cause) {
     const refusal = cause.response?.data?.error;
     super(refusal?.message ?? i18n.t(cause.code === 'ECONNABORTED' ? 'kit.timedOut' : 'kit.unreachable'));

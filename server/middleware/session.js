@@ -1,8 +1,6 @@
 import { userOfToken } from '../features/accounts/sessions.js';
 import { Refusal } from '../lib/refusal.js';
 
-export const signInFirst = () => new Refusal(401, 'signed_out', 'Sign in to continue', '请先登录');
-
 /** Sets `req.token` and `req.user` when the bearer token is live. Anyone else is a guest. */
 export const readSession = (parts) => async (req, res, next) => {
   req.token = /^Bearer (\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
@@ -11,7 +9,7 @@ export const readSession = (parts) => async (req, res, next) => {
 };
 
 export function signedIn(req, res, next) {
-  if (!req.user) throw signInFirst();
+  if (!req.user) throw new Refusal(401, 'signed_out', 'Sign in to continue', '请先登录');
   next();
 }
 

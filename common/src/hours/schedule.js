@@ -9,7 +9,7 @@ const LOOK_AHEAD_DAYS = 400;
 /** Minutes since 1970-01-01 00:00 on China's clocks. */
 export const chinaMinute = (date) => Math.floor(date / 60_000) + CHINA_OFFSET_MINUTES;
 
-export const dateOfMinute = (minute) => new Date((minute - CHINA_OFFSET_MINUTES) * 60_000);
+const dateOfMinute = (minute) => new Date((minute - CHINA_OFFSET_MINUTES) * 60_000);
 
 export const dayOfMinute = (minute) => Math.floor(minute / DAY_MINUTES);
 
