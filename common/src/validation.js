@@ -11,6 +11,7 @@ const REQUIRED = { en: 'Required', zh: '此项必填' };
 function wordsFor(issue) {
   if (issue.params?.en) return issue.params;
   if (issue.input === undefined || issue.input === null || issue.input === '') return REQUIRED;
+  if (issue.expected === 'number') return { en: 'Must be a number', zh: '须为数字' };
   switch (issue.code) {
     case 'too_small':
       return { en: `At least ${issue.minimum}`, zh: `不能少于 ${issue.minimum}` };

@@ -102,6 +102,10 @@ test('a sheet of beers names its bad rows, and imports again without doubling or
 
   assert.match((await load('name,brewery,abv\nMild,Quay,0.035')).problems[0].cause, /percentage cell/);
 
+  const numeric = await load('name,brewery,barcode\nShort,Quay,12345678905.0\nRounded,Quay,6.90123E+12');
+  assert.match(numeric.problems[0].cause, /saved 6.90123E\+12 in place of/);
+  assert.equal((await guest.ok.get('/barcodes/012345678905')).beer.name, 'Short');
+
   assert.equal((await load('name,brewery,style\nDock Porter,QUAY,Porter')).updated, 1);
   const beer = await guest.ok.get(`/beers/${(await guest.ok.get('/barcodes/96385074')).beer.id}`);
   assert.deepEqual([beer.brewery, beer.style, beer.abv, beer.ibu], ['Quay', 'Porter', 5.5, 66]);

@@ -70,6 +70,9 @@ async function plan(tx, rows, { refuse }) {
   return { additions, updates, notes };
 }
 
+/** A spreadsheet that took a barcode for a number may add ".0", and drops a UPC-A's leading 0. */
+const asDigits = (cell) => cell.replace(/\.0$/, '').replace(/^\d{11}$/, '0$&');
+
 /** What `importSheet` needs for a file of beers. */
 export const beerSheet = {
   columns: {
@@ -88,6 +91,7 @@ export const beerSheet = {
   schema: z.preprocess(
     (cells) => ({
       ...cells,
+      barcodes: cells.barcodes && asDigits(cells.barcodes),
       abv: withDecimalPoint(cells.abv),
       ibu: withDecimalPoint(cells.ibu?.replace(/^(\d)[,.](?=\d{3}$)/, '$1')),
     }),

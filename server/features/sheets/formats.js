@@ -8,6 +8,9 @@ import { badFile, Refusal } from '../../lib/refusal.js';
 /** How far down a title and notes may push the header. */
 export const HEADER_WITHIN = 30;
 
+// Empty rows do not count, and Excel may write a sheet's whole million of them.
+const MOST_LINES = 1_100_000;
+
 export const tooManyRows = () => badFile(`The file has over ${SHEET_LIMITS.rows.toLocaleString('en')} rows. Split it.`);
 
 const isEmpty = (cells) => cells.every((cell) => cell.trim() === '');
@@ -40,10 +43,13 @@ function csvRows(bytes, encoding, headerScore) {
   Papa.parse(text, {
     delimiter,
     newline: '\n',
+    // Fast mode would split the whole text before the first row is seen.
+    fastMode: false,
     step({ data: cells, errors }) {
       if (errors.length > 0) throw badFile(`Line ${line} has a quotation mark that is not closed or not doubled.`);
       if (!isEmpty(cells) && rows.push({ line, cells }) > SHEET_LIMITS.rows + HEADER_WITHIN) throw tooManyRows();
       line += cells.join('').split('\n').length;
+      if (line > MOST_LINES) throw tooManyRows();
     },
   });
   return [{ rows }];

@@ -4,7 +4,9 @@ import { readSheet } from './readSheet.js';
 
 const BATCH = 2000;
 const NAMED_IN_A_NOTE = 100;
-const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|DIV\/0)!)$/;
+
+// A failed formula, or a long number that Excel has rounded to 6.90123E+12.
+const MANGLED = /^#(N\/A|NAME\?|(REF|VALUE|NUM|DIV\/0)!)$|^\d[.,]\d+E\+\d\d$/;
 
 /** A note of the report that lists these things, or none if there are none. */
 export const noteOn = (title, things) =>
@@ -36,10 +38,11 @@ export async function importSheet(db, file, kind, { dryRun = false, skipInvalid 
   const lineOfId = new Map();
   await inBatches(sheet.rows, BATCH, (batch, done) => {
     for (const { line, fields, values, overflows } of batch) {
-      const broken = fields.find((field) => FORMULA_ERROR.test(values[field]));
+      const broken = fields.find((field) => MANGLED.test(values[field]));
       const { data, problems: wrong } = check(kind.schema, values);
       if (overflows) refuse(line, null, 'More cells than the header has: quote text that contains the separator');
-      else if (broken) refuse(line, broken, `The cell holds a spreadsheet's error, ${values[broken]}`);
+      else if (broken)
+        refuse(line, broken, `The spreadsheet saved ${values[broken]} in place of the value: enter it again, as text`);
       else if (wrong) Object.entries(wrong).forEach(([path, words]) => refuse(line, path.split('.')[0], words.en));
       else if (lineOfId.has(data.externalId))
         refuse(line, 'externalId', `Same id as line ${lineOfId.get(data.externalId)}`);

@@ -1,36 +1,13 @@
 import { findCity } from '@hopward/common/cities';
 import { isOffMainland } from '@hopward/common/datum';
 import { metresBetween } from '@hopward/common/distance';
-import { fold } from '@hopward/common/fold';
 import { inBatches } from '../../lib/batches.js';
 import { noteOn, updateOf } from '../sheets/importSheet.js';
 import { lockVenues } from './facts.js';
+import { createSpots } from './spots.js';
 
-// Wide enough for rounded coordinates, and narrower than two branches in one mall.
-const SAME_SPOT_M = 15;
-const BANDS_PER_DEGREE = 5000;
 const ACROSS_TOWN_M = 10_000;
 const FAR_FROM_CITY_M = 300_000;
-
-/** Venues by name and band of latitude, so that a chain of thousands costs no more to look through than one bar. */
-function createSpots() {
-  const bands = new Map();
-  const bandOf = (venue) => Math.floor(venue.lat * BANDS_PER_DEGREE);
-  return {
-    add(venue) {
-      const key = `${bandOf(venue)} ${fold(venue.name)}`;
-      if (!bands.get(key)?.push(venue)) bands.set(key, [venue]);
-    },
-    /** The nearest venue of the same name at the same spot, if there is one that `isFree`. */
-    find(venue, isFree = () => true) {
-      const name = fold(venue.name);
-      return [-1, 0, 1]
-        .flatMap((step) => bands.get(`${bandOf(venue) + step} ${name}`) ?? [])
-        .filter((other) => isFree(other) && metresBetween(venue, other) <= SAME_SPOT_M)
-        .sort((a, b) => metresBetween(venue, a) - metresBetween(venue, b))[0];
-    },
-  };
-}
 
 function notesOnCities(rows) {
   const cities = new Map([...new Set(rows.map(({ city }) => city))].map((city) => [city, findCity(city)]));
