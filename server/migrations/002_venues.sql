@@ -29,6 +29,11 @@ create table venues (
 );
 create index on venues (version, id);
 
+-- What the console's search box looks through.
+create function venue_words(name text, name_en text, address text, city text) returns text language sql immutable
+  return name || ' ' || coalesce(name_en, '') || ' ' || coalesce(address, '') || ' ' || city;
+create index on venues using gin (venue_words(name, name_en, address, city) gin_trgm_ops);
+
 -- Each statement that writes venues takes this row's lock and the next version, so versions rise in commit order.
 -- A server's in-memory index that has seen version V needs only the rows above V.
 create table venue_version (

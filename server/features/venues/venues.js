@@ -19,8 +19,8 @@ export const searchVenues = (db, { q, ...page }) =>
     db,
     {
       sql: `select ${FOR_OPERATORS} from venues
-            where $1::text is null or concat_ws(' ', name, name_en, address, city, external_id) ilike $1`,
-      values: [containing(q)],
+            where $1::text is null or venue_words(name, name_en, address, city) ilike $1 or external_id = $2`,
+      values: [containing(q), q],
       keys: { id: 'integer' },
     },
     page,
