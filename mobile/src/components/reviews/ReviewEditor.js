@@ -40,7 +40,7 @@ function ReviewForm({ subject: { name, myReview }, aspects, schema, save }) {
     <Page footer={<Button title={t('kit.save')} busy={form.isSubmitting} onPress={form.submit} />}>
       <Text type="strong">{name}</Text>
       {myReview && <Banner icon="create-outline" text={t('review.replaces')} />}
-      <Card style={{ gap: 0, paddingVertical: 6 }}>
+      <Card style={{ gap: 0, paddingVertical: 6, paddingRight: 2 }}>
         {aspects.map((aspect) => (
           <ScoreField key={aspect} label={t(`review.aspects.${aspect}`)} {...form.field(aspect)} />
         ))}

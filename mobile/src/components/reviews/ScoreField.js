@@ -6,7 +6,7 @@ export function ScoreField({ label, value, onChange, error }) {
   return (
     <Field error={error}>
       <Row wrap gap={0} style={{ justifyContent: 'space-between' }}>
-        <Text style={{ minWidth: 96 }}>{label}</Text>
+        <Text style={{ minWidth: 88 }}>{label}</Text>
         <Row gap={0} role="radiogroup" aria-label={label}>
           {[1, 2, 3, 4, 5].map((score) => (
             <IconButton

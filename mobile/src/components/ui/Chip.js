@@ -1,5 +1,4 @@
-import { ScrollView } from 'react-native';
-import { floating, MARGIN, RADIUS, TARGET, themed } from '../../theme';
+import { floating, RADIUS, TARGET, themed } from '../../theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Tappable } from './Tappable';
@@ -23,23 +22,6 @@ export function Chip({ title, icon, iconColour, opens, selected = false, role = 
       </Text>
       {opens && <Icon name="chevron-down" size={13} tone={tone} />}
     </Tappable>
-  );
-}
-
-/** A row of chips that scrolls sideways, out to the screen's edges. */
-export function ChipRail({ children, ...rest }) {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.rail}
-    >
-      <Row gap={6} style={styles.railContent} {...rest}>
-        {children}
-      </Row>
-    </ScrollView>
   );
 }
 
@@ -75,8 +57,6 @@ const useStyles = themed((colours) => ({
   },
   floats: floating(colours),
   selected: { backgroundColor: colours.amber, borderColor: colours.amber },
-  rail: { flexGrow: 0, flexShrink: 0, marginHorizontal: -MARGIN, marginVertical: -10 },
-  railContent: { paddingHorizontal: MARGIN, paddingVertical: 10 },
   tag: { paddingHorizontal: 8, paddingVertical: 3, borderRadius: RADIUS.small, maxWidth: '100%' },
   plain: { backgroundColor: colours.well },
   amber: { backgroundColor: colours.amberWash },

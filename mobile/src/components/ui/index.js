@@ -1,6 +1,7 @@
 export { askFirst } from './askFirst';
 export { Button, Count, IconButton } from './Button';
-export { Chip, ChipRail, Tag } from './Chip';
+export { Chip, Tag } from './Chip';
+export { ChipRail } from './ChipRail';
 export { ChoiceField, Field, Input, SearchBox, TextField } from './Fields';
 export { ActionTiles, Figures } from './Figures';
 export { Icon } from './Icon';
