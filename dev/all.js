@@ -24,7 +24,7 @@ await runCommand(async () => {
 
   const env = {
     PORT,
-    EXPO_PUBLIC_API_URL: `http://localhost:${PORT}`,
+    EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? `http://localhost:${PORT}`,
     EXPO_OFFLINE: 1,
     EXPO_NO_TELEMETRY: 1,
     BROWSER: 'none',
