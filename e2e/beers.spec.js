@@ -93,6 +93,7 @@ test('a beer is found, reported on tap, and followed to the map', async ({ api, 
   await app.tap('Show on the map');
   await expect(app.text('1 place within 50 km')).toBeVisible();
   await expect(pinOf(app, /^Cask/)).toBeVisible();
+  await expect(app.page.locator('.maplibregl-ctrl-scale')).toHaveText(/^100\sm$/);
 });
 
 test('an operator imports beers and writes a daily pick, which stays readable offline after a restart', async ({

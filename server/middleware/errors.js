@@ -1,6 +1,7 @@
 import { inLanguage } from '@hopward/common/validation';
 import { languageOf } from '../lib/language.js';
 import { Refusal } from '../lib/refusal.js';
+import { pathToLog } from './requestLog.js';
 
 // Socket errors, and PostgreSQL's codes for a lost connection, a lock not got, exhausted connections and a shutdown.
 const isOutage = (error) =>
@@ -27,7 +28,7 @@ export const errorBody = ({ code, words, problems }, language) => ({
 export const replyWithError = (log) => (error, req, res, next) => {
   if (res.headersSent) return next(error);
   const refusal = toRefusal(error);
-  if (refusal.status >= 500) log.error({ err: error, path: req.path });
+  if (refusal.status >= 500) log.error({ err: error, path: pathToLog(req) });
   res
     .status(refusal.status)
     .type('json')

@@ -41,6 +41,7 @@ test('production mails codes over SMTP, offers nothing that it has no vendor for
   const mei = createCaller(server.url, (await guest.ok.post('/auth/verify', { email: 'mei@example.com', code })).token);
   await mei.ok.get('/venues?lat=31.234567&lng=121.456789');
   await mei.ok.post('/contacts/match', { hashes: [sha256('+8613800138000')] });
+  await mei.ok.get('/streets/14/13720/6694.pbf');
   const line = await connect(mei);
 
   assert.deepEqual(await guest.ok.get('/capabilities'), { phoneSignIn: false, notifications: false, payments: false });
@@ -57,6 +58,7 @@ test('production mails codes over SMTP, offers nothing that it has no vendor for
   assert.match(server.output, /"method":"GET","path":"\/venues","status":200/);
   for (const secret of [
     '31.234567',
+    '13720/6694',
     mei.token,
     `${code} is`,
     `"${code}"`,

@@ -60,12 +60,15 @@ export default function VenueMap(props) {
 
   const settled = frame.settled && pins.version === props.pinsVersion;
   const reframe = useEffectEvent(() => {
-    if (framed.current === frame.key) return;
+    // Under another screen the map has no size to fit anything into. It is framed when it gets one.
+    if (framed.current === frame.key || container.current.clientHeight === 0) return;
     if (settled) framed.current = frame.key;
     showFrame(map, frame.shows, { origin, radius, padding, pins: settled ? pins.all : undefined });
   });
   useEffect(() => {
-    if (map) reframe();
+    if (!map) return;
+    reframe();
+    return map.on('resize', () => reframe()).unsubscribe;
   }, [map, frame.key, settled]);
 
   const reveal = useEffectEvent(() => selected && keepInSight(map, selected, padding));
