@@ -23,6 +23,15 @@ const KINDS = [
   ['station', 'Point', 'railway', /^(station|halt)$/],
 ];
 
+const emptyBox = () => [Infinity, Infinity, -Infinity, -Infinity];
+
+function stretch(box, point) {
+  point.forEach((degrees, axis) => {
+    box[axis] = Math.min(box[axis], degrees);
+    box[axis + 2] = Math.max(box[axis + 2], degrees);
+  });
+}
+
 function featuresIn(bytes) {
   let json;
   try {
@@ -36,21 +45,18 @@ function featuresIn(bytes) {
 
 /** Gives `{ features, bounds, skipped }`, in WGS-84. The file's `name` stands for its city. */
 export function readStreets(bytes, { name, datum }) {
-  const bounds = [Infinity, Infinity, -Infinity, -Infinity];
+  const bounds = emptyBox();
 
-  function convert(coordinates, depth, where) {
+  function convert(coordinates, depth, where, bbox) {
     if (!Array.isArray(coordinates)) throw badFile(`${where} has malformed coordinates.`);
-    if (depth > 0) return coordinates.map((inner) => convert(inner, depth - 1, where));
+    if (depth > 0) return coordinates.map((inner) => convert(inner, depth - 1, where, bbox));
     const given = { city: name, lng: coordinates[0], lat: coordinates[1] };
     if (!Number.isFinite(given.lng) || !Number.isFinite(given.lat))
       throw badFile(`${where} has malformed coordinates.`);
     const [problem] = positionProblem(given) ?? [];
     if (problem) throw badFile(`${where}, at [${coordinates}]: ${problem}.`);
     const { lat, lng } = toWgs84(given, datum);
-    [lng, lat].forEach((degrees, axis) => {
-      bounds[axis] = Math.min(bounds[axis], degrees);
-      bounds[axis + 2] = Math.max(bounds[axis + 2], degrees);
-    });
+    for (const box of [bbox, bounds]) stretch(box, [lng, lat]);
     return [lng, lat];
   }
 
@@ -64,10 +70,12 @@ export function readStreets(bytes, { name, datum }) {
     const properties = { kind };
     if (tags.name) properties.name = String(tags.name);
     if (tags['name:en']) properties.nameEn = String(tags['name:en']);
+    const bbox = emptyBox();
     return {
       type: 'Feature',
+      bbox,
       properties,
-      geometry: { type, coordinates: convert(coordinates, DEPTHS[type], `Feature ${i + 1}`) },
+      geometry: { type, coordinates: convert(coordinates, DEPTHS[type], `Feature ${i + 1}`, bbox) },
     };
   });
 
