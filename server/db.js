@@ -29,8 +29,15 @@ function queriesOn(connection) {
   };
 }
 
-export function openDatabase(url, { connections = 10, log } = {}) {
-  const pool = new pg.Pool({ connectionString: url, types, max: connections, connectionTimeoutMillis: 10_000 });
+export function openDatabase(url, { connections = 10, queryTimeoutMs, log } = {}) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    max: connections,
+    keepAlive: true,
+    connectionTimeoutMillis: 10_000,
+    query_timeout: queryTimeoutMs,
+  });
   // Without these listeners a dropped connection, idle or in use, would end the process.
   pool.on('error', (err) => log?.warn({ err }, 'Lost a database connection'));
   pool.on('connect', (client) => client.on('error', () => {}));

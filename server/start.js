@@ -12,14 +12,17 @@ const SHUTDOWN_GRACE_MS = 10_000;
 
 /**
  * Migrates, listens, and gives `{ parts, port, stop }`.
- * `handedIn` is `{ settings, clock, mailer, smsSender?, pushSender?, payments?, log?, extraRoutes?, prepare? }`.
+ * `handedIn` is `{ settings, clock, mailer }`, any vendors, and optionally `extraRoutes` and `prepare(parts)`, which
+ * runs before the first request.
  */
 export async function startServer(handedIn) {
-  const { settings, log = createLog(settings.LOG_LEVEL) } = handedIn;
+  const { settings } = handedIn;
+  const log = createLog(settings.LOG_LEVEL);
   await migrate(settings.DATABASE_URL);
   const db = openDatabase(settings.DATABASE_URL, { log });
-  // The map has a connection to itself, so it answers however busy the others are.
-  const mapDb = openDatabase(settings.DATABASE_URL, { log, connections: 1 });
+  // The map has a connection to itself, so it answers however busy the others are. The timeout replaces one that
+  // has died silently, as in a failover.
+  const mapDb = openDatabase(settings.DATABASE_URL, { log, connections: 1, queryTimeoutMs: 10_000 });
   const parts = { ...handedIn, db, log, currentVenues: followVenues(mapDb) };
   await handedIn.prepare?.(parts);
   await parts.currentVenues();

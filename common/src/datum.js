@@ -37,9 +37,13 @@ const UNSHIFTED_REGIONS = [
   },
 ];
 
+// These lie inside the boxes, and have namesakes too: Xiamen has a 新店.
+const MAINLAND_NEIGHBOURS = anyOf('广东 深圳 珠海 厦门 泉州 福州 莆田 shenzhen zhuhai xiamen');
+
 /** Whether a `{ city, lat, lng }` is in Hong Kong, Macau or Taiwan, where maps use WGS-84. */
 export const isOffMainland = (place) =>
-  UNSHIFTED_REGIONS.some(({ box, names }) => within(box, place) && names.test(placeKey(place.city)));
+  UNSHIFTED_REGIONS.some(({ box, names }) => within(box, place) && names.test(placeKey(place.city))) &&
+  !MAINLAND_NEIGHBOURS.test(placeKey(place.city));
 
 function convert(place, from, to) {
   const given = [place.lng, place.lat];

@@ -27,6 +27,7 @@ test('the city decides where Shenzhen and Hong Kong touch, and the position betw
   for (const city of ['香港', 'Hong Kong SAR', '九龍', '北區', 'Sheung Shui'])
     assert.ok(isOffMainland({ city, ...border }), city);
   assert.ok(!isOffMainland({ city: '深圳', ...border }));
+  assert.ok(!isOffMainland({ city: '厦门市翔安区新店镇', lat: 24.61, lng: 118.24 }));
   assert.ok(isOffMainland({ city: '新北市', lat: 25.01, lng: 121.46 }));
   assert.ok(!isOffMainland({ city: '常州新北区', lat: 31.83, lng: 119.97 }));
 });

@@ -6,7 +6,9 @@ import { pathToLog } from './requestLog.js';
 // Socket errors, and PostgreSQL's codes for a lost connection, a lock not got, exhausted connections and a shutdown.
 const isOutage = (error) =>
   /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|40P01|53300|55P03|57P)/.test(error.code) ||
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/.test(error.message);
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered)/.test(
+    error.message,
+  );
 
 /** What the caller is told about any error. */
 export function toRefusal(error) {

@@ -1,12 +1,9 @@
-import { check } from '@hopward/common/validation';
 import { inBatches } from '../../lib/batches.js';
+import { checkRows } from './checkRows.js';
 import { readSheet } from './readSheet.js';
 
 const BATCH = 2000;
 const NAMED_IN_A_NOTE = 100;
-
-// A failed formula, or a long number that Excel has rounded to 6.90123E+12.
-const MANGLED = /^#(N\/A|NAME\?|(REF|VALUE|NUM|DIV\/0)!)$|^\d[.,]\d+E\+\d\d$/;
 
 /** A note of the report that lists these things, or none if there are none. */
 export const noteOn = (title, things) =>
@@ -25,40 +22,18 @@ export const updateOf = (record, row, changed) => ({
 /**
  * Imports a file of one kind of record, all or nothing, and gives the report.
  *
- * `kind` is `{ columns, required, schema, plan, add, update, tables }`. `plan(tx, rows, { refuse, dryRun })` sorts the rows that
- * passed the schema into `{ additions, updates, notes }`, and the other two write a batch of each. A row's
- * `fields` are those that it has a cell for.
+ * `kind` is `{ columns, required, schema, plan, add, update, tables }`. `plan(tx, rows, { refuse, dryRun })` sorts the
+ * good rows into `{ additions, updates, notes }`, and `add` and `update` write a batch of each.
  */
 export async function importSheet(db, file, kind, { dryRun = false, skipInvalid = false, onProgress = () => {} }) {
   const sheet = await readSheet(file, kind);
   const problems = [];
   const refuse = (line, field, cause) => problems.push({ line, column: sheet.headings[field] ?? null, cause });
 
-  const rows = [];
-  const lineOfId = new Map();
-  await inBatches(sheet.rows, BATCH, (batch, done) => {
-    for (const { line, fields, values, overflows } of batch) {
-      const broken = fields.find((field) => MANGLED.test(values[field]));
-      const { data, problems: wrong } = check(kind.schema, values);
-      if (overflows) refuse(line, null, 'More cells than the header has: quote text that contains the separator');
-      else if (broken)
-        refuse(line, broken, `The spreadsheet saved ${values[broken]} in place of the value: enter it again, as text`);
-      else if (wrong) Object.entries(wrong).forEach(([path, words]) => refuse(line, path.split('.')[0], words.en));
-      else if (lineOfId.has(data.externalId))
-        refuse(line, 'externalId', `Same id as line ${lineOfId.get(data.externalId)}`);
-      else {
-        if (data.externalId) lineOfId.set(data.externalId, line);
-        rows.push(Object.assign(data, { line, fields }));
-      }
-    }
-    onProgress('Checked', done, sheet.rows.length);
-  });
+  const rows = await checkRows(sheet.rows, kind.schema, { refuse, onProgress });
 
   return db.transaction(async (tx) => {
-    const { additions, updates, notes } = await kind.plan(tx, rows, {
-      refuse,
-      dryRun,
-    });
+    const { additions, updates, notes } = await kind.plan(tx, rows, { refuse, dryRun });
     const refused = new Set(problems.map(({ line }) => line)).size;
     const accepted = refused === 0 || (skipInvalid && refused < sheet.rows.length);
     if (accepted && !dryRun) {
