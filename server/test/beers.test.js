@@ -110,3 +110,13 @@ test('a sheet of beers names its bad rows, and imports again without doubling or
   const beer = await guest.ok.get(`/beers/${(await guest.ok.get('/barcodes/96385074')).beer.id}`);
   assert.deepEqual([beer.brewery, beer.style, beer.abv, beer.ibu], ['Quay', 'Porter', 5.5, 66]);
 });
+
+test('a plain 0 in a sheet is an unknown strength, and only a stated one is alcohol-free', async () => {
+  const sheet = 'name,brewery,abv\nZero A,Nil,0.0\nZero B,Nil,0%\nZero C,Nil,无醇';
+  const { notes } = await operator.ok.post('/admin/beers/import', upload(sheet, 'beers.csv'));
+  assert.match(notes[0], /read as unknown: 1\./);
+  assert.deepEqual(
+    (await guest.ok.get('/beers?q=zero')).items.map(({ abv }) => abv),
+    [null, 0, 0],
+  );
+});

@@ -62,16 +62,28 @@ async function plan(tx, rows, { refuse }) {
   }
 
   await inBatches(rows, 5000, (batch) => batch.forEach(place));
-  const zero = rows.filter(({ abv }) => abv === 0).length;
+  const zero = rows.filter(({ zeroForUnknown }) => zeroForUnknown).length;
   const notes =
     zero > 0
-      ? [`Rows with an ABV of 0, which shows as alcohol-free: ${zero}. Leave the cell empty where it is unknown.`]
+      ? [`Rows whose ABV of 0 was read as unknown: ${zero}. For an alcohol-free beer, write "alcohol-free".`]
       : [];
   return { additions, updates, notes };
 }
 
 /** A spreadsheet that took a barcode for a number may add ".0", and drops a UPC-A's leading 0. */
 const asDigits = (cell) => cell.replace(/\.0$/, '').replace(/^\d{11}$/, '0$&');
+
+function asTyped({ abv, ibu, barcodes, ...cells }) {
+  // Databases export an unknown strength as 0, and nobody should be told that a porter is alcohol-free.
+  const zeroForUnknown = /^0([.,]0+)?$/.test(abv);
+  return {
+    ...cells,
+    zeroForUnknown,
+    abv: zeroForUnknown ? '' : withDecimalPoint(abv?.replace(/^(无醇|alcohol.free)$/i, '0')),
+    ibu: withDecimalPoint(ibu?.replace(/^(\d)[,.](?=\d{3}$)/, '$1')),
+    barcodes: barcodes && asDigits(barcodes),
+  };
+}
 
 /** What `importSheet` needs for a file of beers. */
 export const beerSheet = {
@@ -88,15 +100,7 @@ export const beerSheet = {
     description: 'description, 简介, about, 介绍, 描述',
   },
   required: ['name', 'brewery'],
-  schema: z.preprocess(
-    (cells) => ({
-      ...cells,
-      barcodes: cells.barcodes && asDigits(cells.barcodes),
-      abv: withDecimalPoint(cells.abv),
-      ibu: withDecimalPoint(cells.ibu?.replace(/^(\d)[,.](?=\d{3}$)/, '$1')),
-    }),
-    beerFacts.extend({ country, city, externalId }),
-  ),
+  schema: z.preprocess(asTyped, beerFacts.extend({ country, city, externalId, zeroForUnknown: z.boolean() })),
   plan,
   add: writeBeers,
   update: writeBeers,
