@@ -120,3 +120,13 @@ test('a plain 0 in a sheet is an unknown strength, and only a stated one is alco
     [null, 0, 0],
   );
 });
+
+test("importing again fills in a brewery's country, and a placeholder 0 does not wipe a known strength", async () => {
+  const { id } = await addBeer(operator, { name: 'Known', brewery: 'Placeless', abv: 6 });
+  const load = () =>
+    operator.ok.post('/admin/beers/import', upload('name,brewery,abv,country\nKnown,Placeless,0,Belgium', 'beers.csv'));
+  await load();
+  const { abv, country } = await guest.ok.get(`/beers/${id}`);
+  assert.deepEqual([abv, country], [6, 'Belgium']);
+  assert.equal((await load()).unchanged, 1);
+});

@@ -54,7 +54,8 @@ export const readBeerAsOperator = async (db, id) =>
 /** Every beer that an import may match: suggestions that were never approved are not the operator's. */
 export const importableBeers = (db) =>
   db.rows(
-    `select ${FOR_OPERATORS} from beers b where status = 'active' or suggested_brewery is null or external_id is not null`,
+    `select ${FOR_OPERATORS}, w.country, w.city from beers b left join breweries w on w.id = b.brewery_id
+     where status = 'active' or suggested_brewery is null or b.external_id is not null`,
   );
 
 export function listBeers(db, { q, status, ...page }) {

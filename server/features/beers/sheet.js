@@ -12,7 +12,9 @@ const keyOf = (beer) => `${fold(beer.name)}\n${fold(beer.brewery)}`;
 
 function differs(row, beer, field) {
   if (field === 'brewery') return fold(row.brewery) !== fold(beer.brewery);
-  return field in beer && JSON.stringify(row[field]) !== JSON.stringify(beer[field]);
+  if (field === 'country' || field === 'city') return beer[field] === null && row[field] !== null;
+  if (field === 'abv' && row.zeroForUnknown) return false;
+  return JSON.stringify(row[field]) !== JSON.stringify(beer[field]);
 }
 
 /** Matches each row to a beer by id, or else by its name and brewery. */
