@@ -54,6 +54,8 @@ export const number = ({ min, max }) => z.preprocess(readNumber, between(min, ma
 export const integer = ({ min, max }) =>
   z.preprocess(readNumber, between(min, max).refine(Number.isInteger, says('Must be a whole number', '须为整数')));
 
+export const position = z.object({ lat: number({ min: -90, max: 90 }), lng: number({ min: -180, max: 180 }) });
+
 export const id = z.guid().toLowerCase();
 
 /** A boolean, also as a query string spells it. */

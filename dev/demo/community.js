@@ -91,6 +91,6 @@ export async function addDemoCommunity(given, { random, now, people, drinker }) 
   await follow(parts, drinker, friend, true);
   const { id: chatId } = await openChat(parts.db, drinker, friend);
   for (const [i, text] of ['今晚出来喝一杯？', '可以，十点以后。哪家还开着？', '我先到，找到了发你。'].entries()) {
-    await sendMessage(parts, i % 2 ? drinker : friend, { chatId, text });
+    await sendMessage(parts, { id: i % 2 ? drinker : friend }, { chatId, text });
   }
 }

@@ -20,7 +20,6 @@ export function drive(page, { appUrl, apiUrl }) {
 
   return {
     page,
-    flip,
     button: byRole('button'),
     tab: byRole('tab'),
     radio: byRole('radio'),

@@ -1,4 +1,4 @@
-import { number, optional, text } from '@hopward/common/fields';
+import { optional, position, text } from '@hopward/common/fields';
 import { abv, barcode, beerReview, beerSuggestion } from '@hopward/common/schemas/beer';
 import { z } from 'zod';
 import { lookUpBarcode, suggestBeer } from '../features/beers/barcodes.js';
@@ -25,7 +25,6 @@ const beerQuery = searchQuery.extend({
   abvMax: optional(abv),
 });
 const reviewQuery = pageQuery.extend({ sort: z.enum(Object.keys(REVIEW_ORDERS)).default('newest') });
-const position = z.object({ lat: number({ min: -90, max: 90 }), lng: number({ min: -180, max: 180 }) });
 const scanned = z.object({ code: barcode });
 
 export function beerRoutes(parts) {

@@ -1,4 +1,4 @@
-import { id, instant, integer, number, optional } from '@hopward/common/fields';
+import { id, instant, integer, number, optional, position } from '@hopward/common/fields';
 import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM, VENUE_TYPES } from '@hopward/common/schemas/venue';
 import { reject } from '@hopward/common/validation';
 import { Router } from 'express';
@@ -21,9 +21,7 @@ const openAt = z.string().transform((value, context) => {
   );
 });
 
-const areaQuery = z.object({
-  lat: number({ min: -90, max: 90 }),
-  lng: number({ min: -180, max: 180 }),
+const areaQuery = position.extend({
   radius: number({ min: 0.001, max: MAX_RADIUS_KM }).default(DEFAULT_RADIUS_KM),
   type: optional(types),
   open: optional(openAt),

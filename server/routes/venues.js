@@ -4,7 +4,7 @@ import { ownVenueReview, reviewsOfVenue, saveVenueReview, venueReviewsBy } from 
 import { readVenue } from '../features/venues/venues.js';
 import { pageQuery } from '../lib/paging.js';
 import { valid } from '../lib/refusal.js';
-import { createRouter } from '../lib/router.js';
+import { createRouter, withNoReply } from '../lib/router.js';
 import { signedIn } from '../middleware/session.js';
 
 export function venueRoutes(parts) {
@@ -17,11 +17,14 @@ export function venueRoutes(parts) {
     res.json({ ...venue, taps: await tapsAt(db, venue.id), myReview });
   });
 
-  router.put('/venues/:venueId/taps/:beerId', signedIn, async (req, res) => {
-    const venue = await readVenue(db, req.params.venueId);
-    await reportTap(parts, venue.id, req.params.beerId, req.user.id);
-    res.status(204).end();
-  });
+  router.put(
+    '/venues/:venueId/taps/:beerId',
+    signedIn,
+    withNoReply(async (req) => {
+      const venue = await readVenue(db, req.params.venueId);
+      await reportTap(parts, venue.id, req.params.beerId, req.user.id);
+    }),
+  );
 
   router.get('/venues/:venueId/reviews', async (req, res) => {
     const venue = await readVenue(db, req.params.venueId);

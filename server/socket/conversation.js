@@ -44,7 +44,7 @@ export function converse(parts, socket, { token, language }) {
       const message = valid(messageSend, frame);
       const user = await userOfToken(parts, token);
       if (!user) return socket.close(SIGNED_OUT);
-      send(socket, { type: 'message.ack', ...(await sendMessage(parts, user.id, message)) });
+      send(socket, { type: 'message.ack', ...(await sendMessage(parts, user, message)) });
     } catch (err) {
       const refusal = toRefusal(err);
       if (refusal.status >= 500) parts.log.error({ err, path: '/ws' });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readBarcode } from '../barcode.js';
-import { number, optional, optionalPhoto, text } from '../fields.js';
+import { number, optional, optionalPhoto, position, text } from '../fields.js';
 import { reject } from '../validation.js';
 import { reviewOf } from './review.js';
 
@@ -46,7 +46,7 @@ export const breweryForm = z.object({
   name,
   country: optional(text({ max: 80 })),
   city: optional(text({ max: 80 })),
-  lat: optional(number({ min: -90, max: 90 })),
-  lng: optional(number({ min: -180, max: 180 })),
+  lat: optional(position.shape.lat),
+  lng: optional(position.shape.lng),
   externalId: optional(text({ max: 100 })),
 });

@@ -39,7 +39,7 @@ export async function messagesIn(parts, chatId, userId, { after, ...page }) {
 }
 
 /** Stores a message, once however often it is sent, and gives it back. */
-export async function sendMessage(parts, userId, { id, chatId, text, imageUrl }) {
+export async function sendMessage(parts, { id: userId, nickname }, { id, chatId, text, imageUrl }) {
   const { row, recipient } = await parts.db.transaction(async (tx) => {
     const { other } = await readChat(tx, chatId, userId);
     await tx.run('select from chats where id = $1 for no key update', [chatId]);
@@ -69,8 +69,7 @@ export async function sendMessage(parts, userId, { id, chatId, text, imageUrl })
     return { row: stored, recipient: other.id };
   });
 
-  if (recipient && parts.pushSender) {
-    const { nickname } = (await readChat(parts.db, chatId, recipient)).other;
+  if (recipient) {
     await notify(parts, recipient, { en: [nickname, text ?? 'Sent a photo'], zh: [nickname, text ?? '[图片]'] });
   }
   return present(parts, row);

@@ -1,4 +1,4 @@
-import { chinaDay } from '@hopward/common/chinaTime';
+import { chinaDay, fromChinaLocal } from '@hopward/common/chinaTime';
 import { Refusal } from '../../lib/refusal.js';
 import { postPoints } from './ledger.js';
 
@@ -24,7 +24,7 @@ export const checkIn = ({ db, clock }, userId) =>
 export async function awardReview(tx, userId, beerId, at) {
   const { today } = await tx.one(
     "select count(*) as today from points_entries where user_id = $1 and reason = 'review' and created_at >= $2 and created_at < $2::timestamptz + interval '24 hours'",
-    [userId, `${chinaDay(at)}T00:00+08:00`],
+    [userId, fromChinaLocal(`${chinaDay(at)}T00:00`)],
   );
   if (today >= REVIEW.perDay) return 0;
   await postPoints(tx, { userId, delta: REVIEW.points, reason: 'review', refId: beerId, at });

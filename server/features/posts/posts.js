@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { paginate } from '../../lib/paging.js';
-import { found, invalid } from '../../lib/refusal.js';
+import { found, invalid, notFound } from '../../lib/refusal.js';
 import { saveRow } from '../../lib/rows.js';
 import { authorOf, lockUser } from '../accounts/users.js';
 import { checkPhotos } from '../media/photos.js';
@@ -47,16 +47,17 @@ export const withPost = (db, id, userId, work) =>
     ),
   );
 
-export const createPost = ({ db, clock }, userId, { id: ownId = randomUUID(), ...post }) =>
+export const createPost = ({ db, clock }, userId, { id = randomUUID(), ...post }) =>
   db.transaction(async (tx) => {
     await lockUser(tx, userId);
     const createdAt = clock.now();
     if (post.meetupAt <= createdAt)
       throw invalid({ meetupAt: { en: 'Choose a time in the future', zh: '请选择将来的时间' } });
     await checkPhotos(tx, { photoUrls: post.photoUrls });
-    const earlier = await tx.one('select user_id from posts where id = $1', [ownId]);
-    if (earlier) return readPost(tx, found(earlier.userId === userId && ownId), userId);
-    const id = await saveRow(tx, 'posts', null, { ...post, id: ownId, userId, createdAt });
+    const earlier = await tx.one('select user_id from posts where id = $1', [id]);
+    if (earlier?.userId === userId) return readPost(tx, id, userId);
+    if (earlier) throw notFound();
+    await saveRow(tx, 'posts', null, { ...post, id, userId, createdAt });
     if (post.topic === 'meetup') await tx.run('insert into meetup_places values ($1, $2)', [id, userId]);
     return readPost(tx, id, userId);
   });

@@ -15,6 +15,8 @@ const STATUS_WORDS = {
   refunded: ['has been refunded', '已退款'],
 };
 
+export const isUndone = ({ status }) => status === 'cancelled' || status === 'refunded';
+
 export const wrongStatus = ({ status }) =>
   new Refusal(409, `order_${status}`, `This order ${STATUS_WORDS[status][0]}`, `订单${STATUS_WORDS[status][1]}`);
 
@@ -56,7 +58,7 @@ export async function undoOrder(tx, order, status, at) {
 /** A buyer can cancel until the order is shipped. */
 export const cancelOrder = ({ db, clock }, id, userId) =>
   withOrder(db, { id, userId }, async (tx, order) => {
-    if (order.status === 'cancelled' || order.status === 'refunded') return;
+    if (isUndone(order)) return;
     if (order.tastingId)
       throw new Refusal(409, 'tasting_order', "A tasting's delivery cannot be cancelled", '试饮订单不能取消');
     if (order.status !== 'pending_payment' && order.status !== 'paid') throw wrongStatus(order);

@@ -3,7 +3,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { vendorFault } from '../../lib/log.js';
 import { Refusal } from '../../lib/refusal.js';
-import { cancelUnpaidOrders, withOrder, wrongStatus } from './lifecycle.js';
+import { cancelUnpaidOrders, isUndone, withOrder, wrongStatus } from './lifecycle.js';
 import { checkPaymentsOn } from './orders.js';
 
 async function charge({ db, payments }, { id, orderId, amountFen }) {
@@ -67,7 +67,7 @@ export async function payOrder(parts, id, userId) {
     "select status, exists (select from payments where order_id = $1 and status = 'charging') as charging from orders where id = $1",
     [id],
   );
-  if (order.status === 'cancelled' || order.status === 'refunded') throw wrongStatus(order);
+  if (isUndone(order)) throw wrongStatus(order);
   if (order.charging)
     throw new Refusal(
       409,

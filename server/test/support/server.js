@@ -53,7 +53,6 @@ export async function startTestServer({ settings: overrides, ...replaced } = {})
   return {
     ...first.parts,
     url: first.url,
-    first,
     guest,
     operator: await signIn({ nickname: 'Operator', isOperator: true }),
     signIn,

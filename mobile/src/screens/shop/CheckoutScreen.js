@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { isPassing } from '../../api';
 import { Button, Loaded, Notice, Page, Screen, toast } from '../../components/ui';
 import { showFailure, useWrite } from '../../hooks/useWrite';
-import { writePrice, writeTotal } from '../../lib/prices';
+import { writeTotal } from '../../lib/prices';
 import { AddressChoice, hasAddress, useAddressChoice } from '../addresses/AddressChoice';
 import { Bill } from './Bill';
 import { cartQuery, payOrder, placeOrder, productQuery } from './queries';
@@ -35,7 +35,7 @@ function Checkout({ lines: current }) {
       throw error;
     });
     if (order.status === 'pending_payment') {
-      if (writePrice(order.totalFen) === total) await payOrder(order.id).catch(showFailure);
+      if (order.totalFen === totalOf(lines, 'priceFen')) await payOrder(order.id).catch(showFailure);
       else toast(t('shop.priceChanged'), 'danger');
     }
     navigation.replace('Order', { id: order.id });
